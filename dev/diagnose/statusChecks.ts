@@ -1,0 +1,47 @@
+import type { DsmClient } from "@homebay/dsm";
+import { listDisks, listSmartAttributes } from "@homebay/dsm/manage";
+import {
+  getFanMode,
+  getLastBackup,
+  getStorageUsage,
+  getSystemInfo,
+  getUtilization,
+} from "@homebay/dsm/status";
+import type { Disk, StatusSnapshot } from "@homebay/shared";
+import type { CallLog } from "./callLog.ts";
+
+export async function readSnapshot(
+  client: DsmClient,
+  log: CallLog,
+  isAdmin: boolean,
+): Promise<Omit<StatusSnapshot, "serverId">> {
+  const systemInfo = await log.runCall("getSystemInfo", () => getSystemInfo(client));
+  const storage = await log.runCall("getStorageUsage", () => getStorageUsage(client, isAdmin));
+  const utilization = isAdmin
+    ? await log.runCall("getUtilization", () => getUtilization(client))
+    : null;
+
+  return {
+    online: true,
+    uptimeSec: systemInfo?.uptimeSec ?? null,
+    cpuPct: utilization?.cpuPct ?? null,
+    memPct: utilization?.memPct ?? null,
+    tempC: systemInfo?.tempC ?? null,
+    fanMode: isAdmin ? await log.runCall("getFanMode", () => getFanMode(client)) : null,
+    pools: storage?.pools ?? [],
+    shares: storage?.shares ?? [],
+    lastBackup: isAdmin ? await log.runCall("getLastBackup", () => getLastBackup(client)) : null,
+    takenAt: new Date().toISOString(),
+  };
+}
+
+export async function readDisks(client: DsmClient, log: CallLog): Promise<Disk[]> {
+  const disks: Disk[] = [];
+  for (const disk of (await log.runCall("listDisks", () => listDisks(client))) ?? []) {
+    const smart = await log.runCall(`listSmartAttributes ${disk.id}`, () =>
+      listSmartAttributes(client, disk.devicePath),
+    );
+    disks.push({ ...disk, smart: smart ?? [] });
+  }
+  return disks;
+}

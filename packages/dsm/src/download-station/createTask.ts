@@ -1,0 +1,95 @@
+import { isInRecycleBin, isWellFormedPath, ROOT_PATH } from "@homebay/shared";
+import { z } from "zod";
+import type { DsmClient, DsmRequest } from "../client.ts";
+import { AMBIGUOUS_PERMISSION_ERROR } from "../errorNumbers.ts";
+import { DsmError, hasDsmErrorCode } from "../errors.ts";
+import { ignoredDataSchema } from "../schemas.ts";
+import { TASK_API } from "./taskList.ts";
+import { createTorrentForm } from "./torrentForm.ts";
+
+// These fields also open a torrent's multipart body, in this order.
+const CREATE_CALL = { api: "SYNO.DownloadStation2.Task", method: "create", version: 2 };
+const LEGACY_CREATE_CALL = { api: TASK_API.api, version: 3, method: "create" };
+const TORRENT_FIELD_NAME = "torrent";
+
+const configSchema = z.object({ default_destination: z.string().catch("") });
+
+/** Download Station takes a File Station path without its leading slash. */
+function toDestinationParameter(path: string): string {
+  if (path === ROOT_PATH || !isWellFormedPath(path) || isInRecycleBin(path)) {
+    throw new DsmError("destination_missing", `Download destination "${path}"`);
+  }
+  return path.slice(1);
+}
+
+/** True when DSM refused the API itself, as it does for domain accounts, and created nothing. */
+function isApiRefusal(error: unknown): boolean {
+  if (!(error instanceof DsmError)) return false;
+  if (error.code === "permission_denied") return error.errorNumber === AMBIGUOUS_PERMISSION_ERROR;
+  return error.code === "api_missing";
+}
+
+/** Prefers DownloadStation2, because package 3.8.16 rejects the documented torrent upload. */
+async function sendCreateRequest(
+  client: DsmClient,
+  request: DsmRequest,
+  getLegacyRequest: () => DsmRequest,
+): Promise<void> {
+  try {
+    await client.sendWriteRequest(request, ignoredDataSchema);
+  } catch (error) {
+    if (!isApiRefusal(error)) throw error;
+    await client.sendWriteRequest(getLegacyRequest(), ignoredDataSchema);
+  }
+}
+
+/** Queues one task per link. A dead link is accepted here and fails later as a task. */
+export async function createLinkTasks(
+  client: DsmClient,
+  links: string[],
+  destinationPath: string,
+): Promise<void> {
+  const destination = toDestinationParameter(destinationPath);
+  const parameters = { type: "url", url: links, destination, create_list: false };
+  await sendCreateRequest(client, { ...CREATE_CALL, parameters }, () => ({
+    ...LEGACY_CREATE_CALL,
+    // The legacy API splits `uri` at every comma.
+    parameters: { uri: links.map((link) => link.replaceAll(",", "%2C")), destination },
+  }));
+}
+
+/** The body carries no credentials: `client.http` must add them to the URL or as a cookie. */
+export async function createTorrentTask(
+  client: DsmClient,
+  content: Uint8Array,
+  destinationPath: string,
+): Promise<void> {
+  const destination = toDestinationParameter(destinationPath);
+  const fields = {
+    ...CREATE_CALL,
+    type: JSON.stringify("file"),
+    destination: JSON.stringify(destination),
+    create_list: JSON.stringify(false),
+    file: JSON.stringify([TORRENT_FIELD_NAME]),
+  };
+  const multipart = createTorrentForm(fields, TORRENT_FIELD_NAME, content);
+  await sendCreateRequest(client, { ...CREATE_CALL, multipart }, () => ({
+    ...LEGACY_CREATE_CALL,
+    multipart: createTorrentForm({ ...LEGACY_CREATE_CALL, destination }, "file", content),
+  }));
+}
+
+/** Returns the account's default destination, or null when it is unset or withheld. */
+export async function getDefaultDestination(
+  client: DsmClient,
+  signal?: AbortSignal,
+): Promise<string | null> {
+  const request = { api: "SYNO.DownloadStation.Info", version: 2, method: "getconfig", signal };
+  try {
+    const config = await client.sendReadRequest(request, configSchema);
+    return config.default_destination ? `/${config.default_destination}` : null;
+  } catch (error) {
+    if (hasDsmErrorCode(error, "permission_denied")) return null;
+    throw error;
+  }
+}

@@ -1,0 +1,3 @@
+export * from "./backup.ts";
+export * from "./readings.ts";
+export { getStorageUsage } from "./storage.ts";

@@ -1,0 +1,10 @@
+export { listAudioTracks } from "./audioTracks.ts";
+export { getVideoCapabilities } from "./capabilities.ts";
+export { findVideoFile } from "./fileLookup.ts";
+export type { Episode, LibraryItem, Poster } from "./item.ts";
+export { listLibraries, type VideoLibrary } from "./libraries.ts";
+export { getPosterTarget, listEpisodes, listLibraryPage } from "./listings.ts";
+export type { LibrarySortKey } from "./listings.ts";
+export { getStreamQualities, type StreamQuality, type StreamSource } from "./qualities.ts";
+export { closeStream, fetchPlaylist, getPlaylistTarget, openStream } from "./streaming.ts";
+export { StreamRefusedError } from "./streaming.ts";
