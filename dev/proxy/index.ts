@@ -1,0 +1,3 @@
+export { startProxyControlServer } from "./controlServer.ts";
+export { createNodeProxy, type NodeProxy } from "./nodeProxy.ts";
+export { searchSsdp } from "./ssdp.ts";
