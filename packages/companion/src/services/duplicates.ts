@@ -1,0 +1,125 @@
+import { chunk, groupBy, sortBy } from "es-toolkit";
+import { ignoreUnreadableFile } from "../errors.ts";
+import type { FileHasher, HashName } from "../file-index/fileHasher.ts";
+import type { Mounts } from "../file-index/mounts.ts";
+import { getFilesByIds, type IndexedFile } from "../repositories/files.ts";
+import { findEqualSizeGroups } from "../repositories/fileSearch.ts";
+import { listMovedDuplicatePaths } from "../repositories/plans.ts";
+import type { AskContext } from "./context.ts";
+import { findSidecars } from "./sidecars.ts";
+import { startDiskWorkTimer, waitWithTimeout } from "./timeouts.ts";
+
+const SIZE_GROUPS_PER_BATCH = 200;
+
+export const RETENTION_RULES = ["oldest", "newest", "shortest_path", "none"] as const;
+export type RetentionRule = (typeof RETENTION_RULES)[number];
+
+const MTIME_SORT_FACTORS: Record<RetentionRule, number> = {
+  oldest: 1,
+  newest: -1,
+  shortest_path: 0,
+  none: 1,
+};
+
+/** Returns the groups of two or more files with an equal hash. */
+async function groupByHash(
+  hasher: FileHasher,
+  files: IndexedFile[],
+  hashName: HashName,
+  shouldStop: () => boolean,
+): Promise<IndexedFile[][]> {
+  const hashedFiles = [];
+  for (const file of files) {
+    if (shouldStop()) return [];
+    const hash = await hasher.getHash(file, hashName);
+    if (hash) hashedFiles.push({ file, hash });
+  }
+  return Object.values(groupBy(hashedFiles, ({ hash }) => hash))
+    .filter((group) => group.length > 1)
+    .map((group) => group.map(({ file }) => file));
+}
+
+/**
+ * A bind mount or a hard link shows one file under several paths. Treating one of them as a copy
+ * could lead the user to delete the only one.
+ */
+async function removeAliases(mounts: Mounts, files: IndexedFile[]): Promise<IndexedFile[]> {
+  const filesByInode = new Map<string, IndexedFile>();
+  for (const file of files) {
+    const stats = await mounts
+      .readFile(file.path, (handle) => handle.stat({ bigint: true }))
+      .catch(ignoreUnreadableFile);
+    if (stats) filesByInode.set([stats.dev, stats.ino].join(), file);
+  }
+  return [...filesByInode.values()];
+}
+
+async function groupByContent(
+  { hasher, mounts }: AskContext,
+  equalSizeFiles: IndexedFile[],
+  shouldStop: () => boolean,
+): Promise<IndexedFile[][]> {
+  const groups = [];
+  for (const candidates of await groupByHash(hasher, equalSizeFiles, "partialHash", shouldStop)) {
+    const files = await removeAliases(mounts, candidates);
+    if (files.length < 2) continue;
+    groups.push(...(await groupByHash(hasher, files, "fullHash", shouldStop)));
+  }
+  return groups;
+}
+
+/** Returns groups of visible files with identical content. A hidden copy does not count. */
+export async function findDuplicateGroups(
+  context: AskContext,
+  candidateIds: number[],
+): Promise<IndexedFile[][]> {
+  const { index, visibility, signal } = context;
+  const timer = startDiskWorkTimer(context);
+  const shouldStop = (): boolean => signal.aborted || timer.getRemainingMs() === 0;
+  const sizeGroups = await findEqualSizeGroups(index, candidateIds);
+  const duplicateGroups: IndexedFile[][] = [];
+
+  for (const batch of chunk(sizeGroups, SIZE_GROUPS_PER_BATCH)) {
+    const files = await visibility.filterFiles(await getFilesByIds(index, batch.flat()));
+    for (const equalSizeFiles of Object.values(groupBy(files, (file) => file.size))) {
+      if (equalSizeFiles.length < 2) continue;
+      const comparison = groupByContent(context, equalSizeFiles, shouldStop);
+      const groups = await waitWithTimeout(comparison, timer.getRemainingMs(), signal);
+      if (!groups || shouldStop()) {
+        timer.reportTimeout();
+        return duplicateGroups;
+      }
+      duplicateGroups.push(...groups);
+    }
+  }
+  return duplicateGroups;
+}
+
+/**
+ * Retains one file of each group, and returns its path by the path of each other copy. Users delete
+ * what a plan gathers. So a copy that an earlier plan gathered is the last choice to retain, and a
+ * copy with a sidecar that exists nowhere else, which a plan would take along, is never redundant.
+ */
+export async function selectRetainedPaths(
+  context: AskContext,
+  groups: IndexedFile[][],
+  rule: RetentionRule,
+): Promise<Record<string, string>> {
+  const movedPaths = new Set(await listMovedDuplicatePaths(context.state));
+  const sidecarsByPath = await findSidecars(context, groups.flat());
+  const getSidecars = (path: string): IndexedFile[] => sidecarsByPath.get(path) ?? [];
+  const entries = groups.flatMap((group) => {
+    const [retained, ...copies] = sortBy(group, [
+      ({ path }) => movedPaths.has(path),
+      ({ path }) => -getSidecars(path).length,
+      ({ mtime }) => MTIME_SORT_FACTORS[rule] * mtime,
+      ({ path }) => path.length,
+      "path",
+    ]);
+    return retained ? copies.map((copy) => [copy.path, retained.path] as const) : [];
+  });
+  const copyPaths = new Set(entries.map(([copyPath]) => copyPath));
+  return Object.fromEntries(
+    entries.filter(([copyPath]) => getSidecars(copyPath).every(({ path }) => copyPaths.has(path))),
+  );
+}

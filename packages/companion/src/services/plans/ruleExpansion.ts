@@ -1,0 +1,137 @@
+import { getParentPath, isWithinDirectory, joinPath, splitFileName } from "@homebay/shared";
+import { memoize, trimEnd } from "es-toolkit";
+import { ToolError } from "../../errors.ts";
+import { isPlannablePath } from "../../file-index/paths.ts";
+import { type CaptureTime, formatEpochSeconds, toLocalDate } from "../../media/captureTime.ts";
+import type { IndexedFile } from "../../repositories/files.ts";
+import type { NewStep } from "../../repositories/planSteps.ts";
+import type { FileResultContent } from "../../repositories/results.ts";
+import { cacheEmbeddedTimes, getCaptureTimes } from "../captureTimes.ts";
+import type { AskContext } from "../context.ts";
+import type { ShareMap } from "../shareMap.ts";
+import type { FileGroup } from "./fileGroups.ts";
+import { TargetDirectory } from "./targetDirectory.ts";
+import { assertLegalRename, assertUsableTargets } from "./targetValidation.ts";
+import {
+  expandStem,
+  expandTemplate,
+  getTemplateValues,
+  type NamingRule,
+  type TemplateValues,
+  usesDate,
+} from "./templates.ts";
+
+const MIN_SEQUENCE_DIGITS = 3;
+
+export interface PlanRule extends NamingRule, Pick<FileResultContent, "retainedPathsByCopy"> {
+  /** Visible to the caller. */
+  files: IndexedFile[];
+  dateField: "captured" | "modified";
+}
+
+type Group = FileGroup<PlanRule>;
+
+function needsCaptureTime({ rule }: Group): boolean {
+  return rule.dateField === "captured" && usesDate(rule);
+}
+
+async function loadCaptureTimes(
+  context: AskContext,
+  groups: Group[],
+): Promise<Map<number, CaptureTime>> {
+  const { signal, workDeadline, report } = context;
+  const files = groups.filter(needsCaptureTime).map((group) => group.primary);
+  const shouldStop = (): boolean => signal.aborted || Date.now() > workDeadline;
+  if (!(await cacheEmbeddedTimes(context, files, shouldStop))) {
+    throw new ToolError("Not all capture dates are read yet. Ask the user to repeat the request.");
+  }
+  const captureTimes = await getCaptureTimes(context, files);
+  report.addNotice({ code: "dates_from_mtime", count: files.length - captureTimes.size });
+  return captureTimes;
+}
+
+function expandDirectory(
+  shares: ShareMap,
+  { rule, primary }: Group,
+  values: TemplateValues,
+): string {
+  const sourceDirectory = getParentPath(primary.path);
+  const template = rule.directoryTemplate;
+  if (!template) return sourceDirectory;
+
+  const expandedPath = trimEnd(expandTemplate(template.replace(/^\.\//, ""), values), "/");
+  const nasPath = template.startsWith("/")
+    ? expandedPath
+    : `${shares.toNasPath(sourceDirectory)}/${expandedPath}`;
+  const path = shares.toRealPath(nasPath);
+  if (!path || !isPlannablePath(path)) {
+    throw new ToolError(
+      `directory_template ${template} does not give a directory that can be used`,
+    );
+  }
+  return path;
+}
+
+/** Users delete the directory in which duplicates are gathered, so one copy must stay outside. */
+function movesLastCopy({ rule, primary }: Group, directoryPath: string): boolean {
+  if (!rule.retainedPathsByCopy) return false;
+  const retainedPath = rule.retainedPathsByCopy[primary.path];
+  if (!retainedPath) return true;
+  return rule.directoryTemplate !== undefined && isWithinDirectory(retainedPath, directoryPath);
+}
+
+function createSteps(
+  { rule, primary, sidecars }: Group,
+  values: TemplateValues,
+  directoryPath: string,
+  directory: TargetDirectory,
+): NewStep[] {
+  const files = [primary, ...sidecars];
+  const oldStem = splitFileName(primary.name).stem;
+  const getSuffix = (file: IndexedFile): string => file.name.slice(oldStem.length);
+  const isInPlace = directoryPath === getParentPath(primary.path);
+
+  const digitCount = Math.max(MIN_SEQUENCE_DIGITS, String(rule.files.length).length);
+  const sequenceNumber = String(directory.getNextSequenceNumber()).padStart(digitCount, "0");
+  const stem = directory.reserveStem(
+    expandStem(rule, values, sequenceNumber),
+    files.map(getSuffix),
+    isInPlace ? oldStem : undefined,
+  );
+  if (isInPlace && stem === oldStem) return [];
+
+  return files.map((file) => {
+    assertLegalRename(file.name, stem + getSuffix(file));
+    return {
+      op: isInPlace ? "rename" : "move",
+      fromPath: file.path,
+      toPath: joinPath(directoryPath, stem + getSuffix(file)),
+      size: file.size,
+      mtime: file.mtime,
+    };
+  });
+}
+
+/** No step targets a name that is taken now, even by a file that another step moves away. */
+export async function expandRules(context: AskContext, groups: Group[]): Promise<NewStep[]> {
+  const { mounts, shares, timeZone } = context;
+  const captureTimes = await loadCaptureTimes(context, groups);
+  const targets = groups.map((group) => {
+    const { rule, primary } = group;
+    const time = captureTimes.get(primary.id) ?? formatEpochSeconds(primary.mtime);
+    const values = getTemplateValues(primary, toLocalDate(time, timeZone), rule);
+    const directoryPath = expandDirectory(shares, group, values);
+    return { group, values, sourcePath: primary.path, directoryPath };
+  });
+  await assertUsableTargets(context, targets);
+
+  const loadDirectory = memoize(
+    async (path: string) => new TargetDirectory(await mounts.listNames(path)),
+  );
+  const steps = [];
+  for (const { group, values, directoryPath } of targets) {
+    if (movesLastCopy(group, directoryPath)) continue;
+    steps.push(...createSteps(group, values, directoryPath, await loadDirectory(directoryPath)));
+  }
+  return steps;
+}

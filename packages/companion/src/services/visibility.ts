@@ -1,0 +1,136 @@
+import type { DsmClient } from "@homebay/dsm";
+import { type FileDetails, lookUpDetails, type PathLookup } from "@homebay/dsm/file-station";
+import { getParentPath } from "@homebay/shared";
+import { chunk, uniq } from "es-toolkit";
+import { isCallFailure } from "../nas/failures.ts";
+import type { IndexedFile } from "../repositories/files.ts";
+import type { ShareMap } from "./shareMap.ts";
+
+const PATHS_PER_CALL = 100;
+const CONCURRENT_CALL_COUNT = 4;
+
+type Verdict =
+  | { status: "hidden" | "missing" }
+  | { status: "visible"; isDir: boolean; size: number; mtime: number; permissions: string };
+
+const HIDDEN: Verdict = { status: "hidden" };
+
+function toVerdict(lookup: PathLookup<FileDetails>): Verdict {
+  if (lookup.status !== "found")
+    return lookup.status === "missing" ? { status: "missing" } : HIDDEN;
+  const { isDir, sizeBytes, mtime, owner, posixMode, rights } = lookup.entry;
+  if (!rights?.canRead || (isDir && !rights.canExecute)) return HIDDEN;
+  return {
+    status: "visible",
+    isDir,
+    size: sizeBytes,
+    mtime: Date.parse(mtime) / 1000,
+    permissions: [owner?.user, owner?.group, posixMode, rights.canWrite, rights.canDelete].join(),
+  };
+}
+
+/**
+ * The filter between the index, which holds every account's files, and each response or model
+ * message. DSM decides: a path is visible when the caller can read it and can read and enter all
+ * its ancestors. An instance remembers verdicts, so it must not outlive its request.
+ */
+export class Visibility {
+  private readonly client: DsmClient;
+  private readonly shares: ShareMap;
+  private readonly signal: AbortSignal | undefined;
+  /** Each about the entry alone, whatever its ancestors allow. */
+  private readonly entryVerdicts = new Map<string, Verdict>();
+
+  constructor(client: DsmClient, shares: ShareMap, signal?: AbortSignal) {
+    this.client = client;
+    this.shares = shares;
+    this.signal = signal;
+  }
+
+  async findVisiblePaths(paths: readonly string[]): Promise<Set<string>> {
+    await this.loadVerdicts(paths);
+    return new Set(paths.filter((path) => this.getVerdict(path).status === "visible"));
+  }
+
+  /** Also passes a path that is absent from a visible directory, such as a plan's target. */
+  async findAccessiblePaths(paths: readonly string[]): Promise<Set<string>> {
+    await this.loadVerdicts(paths);
+    return new Set(paths.filter((path) => this.getVerdict(path).status !== "hidden"));
+  }
+
+  async hasHiddenPath(paths: readonly string[]): Promise<boolean> {
+    await this.loadVerdicts(paths);
+    return paths.some((path) => this.getVerdict(path).status === "hidden");
+  }
+
+  /** Returns the visible files with their present size and mtime, which the index can lag. */
+  async filterFiles(files: readonly IndexedFile[]): Promise<IndexedFile[]> {
+    await this.loadVerdicts(files.map((file) => file.path));
+    return files.flatMap((file) => {
+      const verdict = this.getVerdict(file.path);
+      if (verdict.status !== "visible" || verdict.isDir) return [];
+      return { ...file, size: verdict.size, mtime: verdict.mtime };
+    });
+  }
+
+  async isVisibleDirectory(path: string): Promise<boolean> {
+    await this.loadVerdicts([path]);
+    const verdict = this.getVerdict(path);
+    return verdict.status === "visible" && verdict.isDir;
+  }
+
+  /**
+   * Returns comparable text for the owner and permissions of a path that was already checked. A
+   * directory that does not exist yet inherits those of its nearest ancestor.
+   */
+  getPermissions(path: string): string | undefined {
+    return this.shares
+      .listPathChain(path)
+      .map((chainPath) => this.entryVerdicts.get(chainPath))
+      .findLast((verdict) => verdict?.status === "visible")?.permissions;
+  }
+
+  private getVerdict(path: string): Verdict {
+    let verdict = HIDDEN;
+    for (const chainPath of this.shares.listPathChain(path)) {
+      verdict = this.entryVerdicts.get(chainPath) ?? HIDDEN;
+      if (verdict.status !== "visible") break;
+    }
+    return verdict;
+  }
+
+  /** Directories go first, which saves the calls for the content of hidden ones. */
+  private async loadVerdicts(paths: readonly string[]): Promise<void> {
+    const shareRoots = paths.filter((path) => this.shares.findShare(path)?.realPath === path);
+    const parentPaths = uniq(paths.map(getParentPath));
+    await this.fetchVerdicts([
+      ...shareRoots,
+      ...parentPaths.flatMap((path) => this.shares.listPathChain(path)),
+    ]);
+    const visibleParents = new Set(
+      parentPaths.filter((path) => this.getVerdict(path).status === "visible"),
+    );
+    await this.fetchVerdicts(paths.filter((path) => visibleParents.has(getParentPath(path))));
+  }
+
+  private async fetchVerdicts(paths: string[]): Promise<void> {
+    const unknownPaths = uniq(paths).filter((path) => !this.entryVerdicts.has(path));
+    for (const batches of chunk(chunk(unknownPaths, PATHS_PER_CALL), CONCURRENT_CALL_COUNT)) {
+      await Promise.all(batches.map((batch) => this.fetchBatch(batch)));
+    }
+  }
+
+  private async fetchBatch(paths: string[]): Promise<void> {
+    const nasPaths = new Map(paths.map((path) => [path, this.shares.toNasPath(path)]));
+    try {
+      const lookups = await lookUpDetails(this.client, [...nasPaths.values()], this.signal);
+      for (const [path, nasPath] of nasPaths) {
+        this.entryVerdicts.set(path, toVerdict(lookups.get(nasPath)));
+      }
+    } catch (error) {
+      this.signal?.throwIfAborted();
+      if (!isCallFailure(error)) throw error;
+      for (const path of paths) this.entryVerdicts.set(path, HIDDEN);
+    }
+  }
+}
