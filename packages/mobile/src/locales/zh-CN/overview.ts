@@ -1,0 +1,36 @@
+export const overview = {
+  status: {
+    uptime: "已运行 {{duration}}",
+    snapshotTime: "数据截至 {{time}}",
+    cpu: "CPU",
+    memory: "内存",
+    temperature: "温度",
+    fan: "风扇",
+    fanModes: { full: "全速", cool: "低温", quiet: "静音", lowPower: "节能" },
+    model: "型号",
+    version: "系统",
+  },
+  storage: {
+    title: "存储",
+    pool: "存储池 {{number}}",
+    volume: "存储空间 {{number}}",
+    available: "{{unit}} 可用",
+    empty: "没有可查看的存储空间",
+    otherShares: "其他 {{shareCount}} 个",
+    measuring: "正在计算共享文件夹大小…",
+    measuredAt: "大小计算于 {{time}}",
+    measureAgain: "重新计算",
+  },
+  downloads: {
+    title: "正在下载",
+    titleWithCount: "正在下载 {{taskCount}} 项",
+    empty: "暂无下载任务",
+  },
+  backup: {
+    title: "上次备份",
+    empty: "暂无备份记录",
+    results: { ok: "成功", warning: "警告", failed: "失败", running: "备份中" },
+  },
+  unsupportedVersion: "家仓只支持 DSM 6.2。这台 NAS 运行的是 {{version}}，部分功能可能无法使用",
+  continueUnsupported: "继续使用",
+} as const;
