@@ -1,0 +1,3 @@
+export { saveSession } from "./signIn.ts";
+export { SignInScreen } from "./SignInScreen.tsx";
+export { UnlockSection } from "./UnlockSection.tsx";
