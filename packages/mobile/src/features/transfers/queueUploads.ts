@@ -1,0 +1,49 @@
+import { randomUUID } from "expo-crypto";
+import type { PickedFile } from "../../services/pickers.ts";
+import { getServices } from "../../services/services.ts";
+import { type AccountScope, readRecord, writeRecord } from "../../stores/storedRecord.ts";
+import { addTransfers } from "./accountQueues.ts";
+import { CAMERA_ID_PREFIX, createUpload, type UploadSource } from "./queue/transfer.ts";
+import { getCameraRecord } from "./records.ts";
+
+export interface UploadRequest {
+  scope: AccountScope;
+  source: UploadSource;
+  directoryPath: string;
+}
+
+async function takePhoto({ scope, directoryPath }: UploadRequest): Promise<PickedFile[]> {
+  await writeRecord(getCameraRecord(scope), { directoryPath, isOpen: true });
+  try {
+    const photo = await getServices().pickers.takePhoto();
+    return photo ? [photo] : [];
+  } finally {
+    void writeRecord(getCameraRecord(scope), { directoryPath, isOpen: false });
+  }
+}
+
+export function pickUploadFiles(request: UploadRequest): Promise<PickedFile[]> {
+  const { pickers } = getServices();
+  if (request.source === "camera") return takePhoto(request);
+  return request.source === "gallery" ? pickers.pickMedia() : pickers.pickFiles();
+}
+
+export function queueUploads(
+  { scope, source, directoryPath }: UploadRequest,
+  files: PickedFile[],
+): Promise<void> {
+  const batchId = (source === "camera" ? CAMERA_ID_PREFIX : "") + randomUUID();
+  const uploads = files.map((file, index) =>
+    createUpload(`${batchId}-${index}`, file, source, directoryPath),
+  );
+  return addTransfers(scope, uploads);
+}
+
+/** Queues the photo that was taken while Android ended the app to free memory for the camera. */
+export async function recoverCameraPhoto(scope: AccountScope): Promise<void> {
+  const { directoryPath, isOpen } = readRecord(getCameraRecord(scope));
+  if (!isOpen) return;
+  const photo = await getServices().pickers.recoverPhoto();
+  if (photo) await queueUploads({ scope, source: "camera", directoryPath }, [photo]);
+  await writeRecord(getCameraRecord(scope), { directoryPath, isOpen: false });
+}
