@@ -1,0 +1,2 @@
+export { DownloadsScreen } from "./DownloadsScreen.tsx";
+export { useDownloadTasks, useHasRunningDownloads } from "./useDownloadTasks.ts";

@@ -1,0 +1,2 @@
+export { AppLock } from "./lock/AppLock.tsx";
+export { SettingsScreen } from "./SettingsScreen.tsx";
