@@ -1,0 +1,1 @@
+export { startFakeRenderer } from "./server.ts";
