@@ -1,0 +1,63 @@
+import type { Day, Photo, PhotoPage } from "@homebay/dsm/photos";
+import { chunk, uniqBy } from "es-toolkit";
+
+export const COLUMN_COUNT = 3;
+
+export interface DayHeading {
+  day: Day | null;
+}
+
+/** A heading, or up to `COLUMN_COUNT` photos of one day. */
+export type TimelineRow = DayHeading | Photo[];
+
+export interface TimelineModel {
+  photos: Photo[];
+  rows: TimelineRow[];
+  headingIndices: number[];
+}
+
+export function isPhotoRow(row: TimelineRow): row is Photo[] {
+  return Array.isArray(row);
+}
+
+export function getRowKey(row: TimelineRow): string {
+  return isPhotoRow(row) ? (row[0]?.id ?? "") : String(row.day);
+}
+
+/**
+ * Keeps the days in the order of their first photo. It works on whole runs of a day, since a map
+ * entry for each photo would double the time for a large library.
+ */
+function groupRunsByDay(pages: PhotoPage[]): Map<Day | null, Photo[][]> {
+  const runsByDay = new Map<Day | null, Photo[][]>();
+  for (const { photos } of pages) {
+    let endIndex = 0;
+    for (let startIndex = 0; startIndex < photos.length; startIndex = endIndex) {
+      const day = photos[startIndex]?.day ?? null;
+      while (photos[endIndex]?.day === day) endIndex += 1;
+      const runs = runsByDay.get(day) ?? [];
+      runs.push(photos.slice(startIndex, endIndex));
+      runsByDay.set(day, runs);
+    }
+  }
+  return runsByDay;
+}
+
+/** A photo that was added between two requests makes the second page repeat another one. */
+function joinRuns(runs: Photo[][]): Photo[] {
+  const photos = new Array<Photo>().concat(...runs);
+  return runs.length > 1 ? uniqBy(photos, ({ id }) => id) : photos;
+}
+
+export function buildTimelineModel(pages: PhotoPage[]): TimelineModel {
+  const model: TimelineModel = { photos: [], rows: [], headingIndices: [] };
+  groupRunsByDay(pages).forEach((runs, day) => {
+    model.headingIndices.push(model.rows.length);
+    model.rows.push({ day });
+    for (const row of chunk(joinRuns(runs), COLUMN_COUNT)) {
+      model.rows.push(row);
+      model.photos.push(...row);
+    }
+  });
+  return model;
+}
