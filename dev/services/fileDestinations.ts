@@ -1,0 +1,31 @@
+import type { FileDestinations } from "@homebay/mobile/src/services/fileDestinations.ts";
+import { browserLocalFiles, readBlob } from "./localFiles.ts";
+
+function getFileName(uri: string): string {
+  return decodeURIComponent(uri.slice(uri.lastIndexOf("/") + 1));
+}
+
+async function startBrowserDownload(fileUri: string): Promise<void> {
+  const link = document.createElement("a");
+  link.href = URL.createObjectURL(await readBlob(fileUri));
+  link.download = getFileName(fileUri);
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
+
+/** Every destination is the browser's download directory, which numbers a repeated name itself. */
+export const browserFileDestinations: FileDestinations = {
+  getDefaultDirectory: () => browserLocalFiles.getCacheUri("downloads"),
+  pickDirectory: () => Promise.resolve(null),
+  isDirectoryAvailable: () => true,
+  async moveToDirectory(fileUri, directoryUri) {
+    const savedUri = `${directoryUri}/${encodeURIComponent(getFileName(fileUri))}`;
+    await browserLocalFiles.moveFile(fileUri, savedUri);
+    await startBrowserDownload(savedUri);
+    return savedUri;
+  },
+  requestGalleryPermission: () => Promise.resolve(true),
+  saveToGallery: startBrowserDownload,
+  shareFile: startBrowserDownload,
+  openFile: startBrowserDownload,
+};

@@ -1,0 +1,1 @@
+export { SystemLogScreen as default } from "../../../../src/features/manage/index.ts";

@@ -1,0 +1,1 @@
+export { PackageUpdatesScreen as default } from "../../../../src/features/manage/index.ts";

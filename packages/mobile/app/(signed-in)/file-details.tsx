@@ -1,0 +1,1 @@
+export { FileDetailsScreen as default } from "../../src/features/files/index.ts";

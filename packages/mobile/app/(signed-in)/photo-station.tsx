@@ -1,0 +1,1 @@
+export { PhotoStationScreen as default } from "../../src/features/photos/index.ts";

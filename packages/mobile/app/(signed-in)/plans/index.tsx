@@ -1,0 +1,1 @@
+export { PlanHistoryScreen as default } from "../../../src/features/plans/index.ts";

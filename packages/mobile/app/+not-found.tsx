@@ -1,0 +1,1 @@
+export { EntryRedirect as default } from "../src/features/shell/index.ts";

@@ -1,0 +1,1 @@
+export { CertificateChangedScreen as default } from "../src/features/servers/index.ts";

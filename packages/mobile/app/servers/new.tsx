@@ -1,0 +1,1 @@
+export { ServerFormScreen as default } from "../../src/features/servers/index.ts";
