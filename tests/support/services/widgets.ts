@@ -1,0 +1,13 @@
+import { asyncNoop } from "es-toolkit";
+
+/** An empty home screen. Widget tests hand in the native services; see `../widgets/`. */
+export function createTestWidgetServices() {
+  return {
+    widgetHost: {
+      listTargets: async () => [],
+      drawWidgets: asyncNoop,
+      requestPlacement: async () => false,
+    },
+    setWidgetTaskScheduled: asyncNoop,
+  };
+}
