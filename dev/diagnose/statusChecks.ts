@@ -1,11 +1,13 @@
 import type { DsmClient } from "@homebay/dsm";
 import { listDisks, listSmartAttributes } from "@homebay/dsm/manage";
 import {
+  classifyShares,
   getFanMode,
   getLastBackup,
   getStorageUsage,
   getSystemInfo,
   getUtilization,
+  listShareReadings,
 } from "@homebay/dsm/status";
 import type { Disk, StatusSnapshot } from "@homebay/shared";
 import type { CallLog } from "./callLog.ts";
@@ -17,6 +19,9 @@ export async function readSnapshot(
 ): Promise<Omit<StatusSnapshot, "serverId">> {
   const systemInfo = await log.runCall("getSystemInfo", () => getSystemInfo(client));
   const storage = await log.runCall("getStorageUsage", () => getStorageUsage(client, isAdmin));
+  const shareReadings = await log.runCall("listShareReadings", () =>
+    listShareReadings(client, isAdmin),
+  );
   const utilization = isAdmin
     ? await log.runCall("getUtilization", () => getUtilization(client))
     : null;
@@ -29,7 +34,7 @@ export async function readSnapshot(
     tempC: systemInfo?.tempC ?? null,
     fanMode: isAdmin ? await log.runCall("getFanMode", () => getFanMode(client)) : null,
     pools: storage?.pools ?? [],
-    shares: storage?.shares ?? [],
+    shares: classifyShares(shareReadings ?? [], storage?.btrfsVolumes ?? []).trackedShares,
     lastBackup: isAdmin ? await log.runCall("getLastBackup", () => getLastBackup(client)) : null,
     takenAt: new Date().toISOString(),
   };

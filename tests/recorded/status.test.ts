@@ -6,7 +6,14 @@ import {
   logIn,
   logOut,
 } from "@homebay/dsm";
-import { getFanMode, getStorageUsage, getSystemInfo, getUtilization } from "@homebay/dsm/status";
+import {
+  classifyShares,
+  getFanMode,
+  getStorageUsage,
+  getSystemInfo,
+  getUtilization,
+  listShareReadings,
+} from "@homebay/dsm/status";
 import { createRecordedClient, createRecordedHttp } from "./recordedClient.ts";
 
 async function readRecordedStorage(device) {
@@ -14,7 +21,8 @@ async function readRecordedStorage(device) {
     "SYNO.Storage.CGI.Storage load_info": `recorded/storage.load_info.${device}.json`,
     "SYNO.Core.Share list": "recorded/core-share.list.json",
   });
-  return getStorageUsage(client, true);
+  const { pools, btrfsVolumes } = await getStorageUsage(client, true);
+  return { pools, ...classifyShares(await listShareReadings(client, true), btrfsVolumes) };
 }
 
 afterEach(() => jest.useRealTimers());
@@ -105,9 +113,9 @@ test.each([
 );
 
 test("share sizes are converted from fractional MiB", async () => {
-  const { shares } = await readRecordedStorage("ds918plus-raid5");
+  const { trackedShares } = await readRecordedStorage("ds918plus-raid5");
 
-  expect(shares).toContainEqual({ name: "homes", bytes: 16_384 });
+  expect(trackedShares).toContainEqual({ name: "homes", bytes: 16_384 });
 });
 
 test("a share with an impossible size or on an unlisted volume is untracked", async () => {

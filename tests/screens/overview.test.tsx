@@ -60,6 +60,13 @@ test("105 on one call fails only its card, as not permitted", async () => {
   expect(await screen.findByText("照片备份")).toBeOnTheScreen();
 });
 
+test("a failed share list is reported below the pools", async () => {
+  await launchWithResponse({ api: "SYNO.Core.Share" }, createFailure(117));
+
+  expect(await screen.findByText(/错误代码 117/)).toBeOnTheScreen();
+  expect(await screen.findByText("4.8 TB / 7.2 TB")).toBeOnTheScreen();
+});
+
 test("the cached snapshot shows with its time before any response", async () => {
   const { simulator, services } = await launchApp({ isBiometricUnlockEnabled: true });
   await screen.findByText("4.8 TB / 7.2 TB");

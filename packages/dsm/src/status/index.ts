@@ -1,3 +1,4 @@
 export * from "./backup.ts";
 export * from "./readings.ts";
-export { getStorageUsage } from "./storage.ts";
+export * from "./shareUsage.ts";
+export { type BtrfsVolume, getStorageUsage } from "./storage.ts";

@@ -5,11 +5,12 @@ import {
   getStorageUsage,
   getSystemInfo,
   getUtilization,
+  listShareReadings,
 } from "@homebay/dsm/status";
 import { omit } from "es-toolkit";
 import type { OverviewSnapshot } from "../stores/overviewSnapshot.ts";
 
-export type SnapshotPart = "systemInfo" | "utilization" | "fan" | "storage" | "backup";
+export type SnapshotPart = "systemInfo" | "utilization" | "fan" | "storage" | "shares" | "backup";
 
 interface SnapshotReader {
   isAdminOnly: boolean;
@@ -43,6 +44,13 @@ export const SNAPSHOT_READERS: Record<SnapshotPart, SnapshotReader> = {
     isAdminOnly: false,
     isLive: false,
     readPart: ({ client, isAdmin }, signal) => getStorageUsage(client, isAdmin, signal),
+  },
+  shares: {
+    isAdminOnly: false,
+    isLive: false,
+    readPart: async ({ client, isAdmin }, signal) => ({
+      shareReadings: await listShareReadings(client, isAdmin, signal),
+    }),
   },
   backup: {
     isAdminOnly: true,

@@ -1,3 +1,4 @@
+import type { BtrfsVolume, ShareReading } from "@homebay/dsm/status";
 import type { DownloadTask, IsoDateTime, StatusSnapshot } from "@homebay/shared";
 import { mapValues, pick, sumBy } from "es-toolkit";
 import { type AccountScope, defineAccountRecord, updateRecord } from "./storedRecord.ts";
@@ -10,10 +11,11 @@ export interface DownloadSummary {
   topTasks: Pick<DownloadTask, "id" | "title" | "sizeBytes" | "downloadedBytes" | "speedBps">[];
 }
 
-interface SnapshotFields extends Omit<StatusSnapshot, "serverId" | "online"> {
+interface SnapshotFields extends Omit<StatusSnapshot, "serverId" | "online" | "shares"> {
   model: string | null;
   version: string | null;
-  untrackedShareNames: string[];
+  btrfsVolumes: BtrfsVolume[];
+  shareReadings: ShareReading[];
   downloads: DownloadSummary;
   /** When each field was last read. `takenAt` is the latest of these. */
   readAt: Partial<Record<string, IsoDateTime>>;

@@ -1,4 +1,3 @@
-import type { UseQueryResult } from "@tanstack/react-query";
 import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -14,7 +13,7 @@ interface OverviewCardProps extends PropsWithChildren {
   title: string;
   /** A count or reading after the title. */
   summary?: string;
-  query: Pick<UseQueryResult, "error" | "refetch">;
+  query: { error: Error | null; refetch: () => unknown };
   hasData: boolean;
   onPress: () => void;
   /** Controls below the card's own touch target. */

@@ -110,7 +110,8 @@ function MeasurementFooter({ sizes }: { sizes: ShareSizes }): ReactNode {
 
 export function StorageCard(): ReactNode {
   const { t } = useTranslation();
-  const query = useSnapshotPolling("storage");
+  const poolsQuery = useSnapshotPolling("storage");
+  const sharesQuery = useSnapshotPolling("shares");
   const { pools } = useSnapshot();
   const sizes = useShareSizes();
   const onlyPool = pools?.length === 1 ? pools[0] : undefined;
@@ -118,7 +119,10 @@ export function StorageCard(): ReactNode {
   return (
     <OverviewCard
       title={onlyPool ? getPoolLabel(onlyPool) : t("overview.storage.title")}
-      query={query}
+      query={{
+        error: poolsQuery.error ?? sharesQuery.error,
+        refetch: () => Promise.all([poolsQuery.refetch(), sharesQuery.refetch()]),
+      }}
       hasData={pools !== undefined}
       onPress={() => navigateToTab("/files")}
       footer={<MeasurementFooter sizes={sizes} />}

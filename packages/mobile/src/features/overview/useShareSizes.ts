@@ -1,5 +1,6 @@
 import { hasDsmErrorCode } from "@homebay/dsm";
 import { getDirectorySize } from "@homebay/dsm/file-station";
+import { classifyShares } from "@homebay/dsm/status";
 import { type IsoDateTime, joinPath, ROOT_PATH, type ShareUsage } from "@homebay/shared";
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { orderBy } from "es-toolkit";
@@ -66,7 +67,9 @@ async function measureShare(
 export function useShareSizes(): ShareSizes {
   const session = useNasSession();
   const isOffline = useIsOffline();
-  const { shares: trackedShares = [], untrackedShareNames = [] } = useSnapshot();
+  const { shareReadings, btrfsVolumes } = useSnapshot();
+  const { trackedShares = [], untrackedShareNames = [] } =
+    shareReadings && btrfsVolumes ? classifyShares(shareReadings, btrfsVolumes) : {};
   const measurements = useRecord(getMeasurementsRecord(session)).filter(({ name }) =>
     untrackedShareNames.includes(name),
   );
