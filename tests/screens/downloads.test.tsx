@@ -2,16 +2,19 @@ import { ADMIN_ACCOUNT, MEMBER_ACCOUNT } from "@homebay/dev/simulator/accounts.t
 import { createSuccess } from "@homebay/dev/simulator/index.ts";
 import { queryClient } from "@homebay/mobile/src/api/queryClient.ts";
 import * as taskToggleModule from "@homebay/mobile/src/features/downloads/useTaskToggle.ts";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { range } from "es-toolkit";
 import { launchApp, restartApp } from "../support/app.tsx";
+import { advanceAppClock, installAppClock } from "../support/appClock.ts";
 import { registerCleanup } from "../support/cleanup.ts";
 import { submitLinks } from "../support/downloads.ts";
 import { fillField, pressButton, pressTab, submitSignInForm } from "../support/interactions.ts";
 import { writeNasFiles } from "../support/nasFiles.ts";
+import { findRequests } from "../support/simulator.ts";
 
 const MEBIBYTE = 1024 ** 2;
 const LINK = "https://a.example/1.zip";
+const CREATE_API = "SYNO.DownloadStation2.Task";
 const LIST_CALL = { api: "SYNO.DownloadStation.Task", method: "list" };
 
 function launchDownloads(tasks = [], options = {}) {
@@ -153,20 +156,44 @@ describe("a task's actions", () => {
 });
 
 describe("adding a task", () => {
+  const TORRENT = { name: "春节晚会.TORRENT", content: "d4:infod4:name12:春节晚会ee" };
+
   async function pickTorrent(file) {
-    const { services } = await launchDownloads();
-    services.pickers.setNextFiles([file]);
+    const app = await launchDownloads();
+    app.services.pickers.setNextFiles([file]);
     await pressButton("添加");
     await pressTab("种子文件");
     await pressButton("选择种子文件");
+    return app;
   }
 
   test("accepts a torrent with a Chinese name", async () => {
-    await pickTorrent({ name: "春节晚会.TORRENT", content: "d4:infod4:name12:春节晚会ee" });
+    await pickTorrent(TORRENT);
 
     await pressButton("开始下载");
 
     expect(await findRow("春节晚会")).toBeOnTheScreen();
+  });
+
+  test("keeps no copy of an added torrent", async () => {
+    const { services } = await pickTorrent(TORRENT);
+
+    await pressButton("开始下载");
+
+    await findRow("春节晚会");
+    await waitFor(() => expect(services.localFiles.listAppFiles()).toEqual([]));
+  });
+
+  test("stops waiting for the reply to a torrent after 15 seconds", async () => {
+    installAppClock();
+    const { simulator } = await pickTorrent(TORRENT);
+    simulator.overrideResponse({ method: "create" }, () => new Promise(() => {}));
+    await pressButton("开始下载");
+    await waitFor(() => expect(findRequests(simulator, CREATE_API)).toHaveLength(1));
+
+    await advanceAppClock(15_000);
+
+    expect(await screen.findByText(/任务可能已经添加/)).toBeOnTheScreen();
   });
 
   test.each([

@@ -15,8 +15,6 @@ export interface DsmRequest extends DsmCall {
   /** Pinned per method: a method can be absent from the API's highest version. */
   version: number;
   parameters?: DsmParameters;
-  /** Replaces the form body. The credentials must then reach DSM in the URL or a cookie. */
-  multipart?: { contentType: string; body: ArrayBuffer };
   signal?: AbortSignal;
 }
 
@@ -76,6 +74,10 @@ export class DsmClient {
     }
   }
 
+  getRequestPath(request: DsmRequest): string {
+    return `/webapi/${this.requireApi(request).path}`;
+  }
+
   /** Returns the path and query of the request as a GET. It contains no credentials. */
   getRequestTarget(request: DsmRequest): string {
     return `${this.getRequestPath(request)}?${this.encodeRequest(request)}`;
@@ -92,10 +94,6 @@ export class DsmClient {
     return info;
   }
 
-  private getRequestPath(request: DsmRequest): string {
-    return `/webapi/${this.requireApi(request).path}`;
-  }
-
   private encodeRequest(request: DsmRequest): string {
     const { api, version, method, parameters = {} } = request;
     const isJsonFormat = this.requireApi(request).requestFormat === "JSON";
@@ -106,9 +104,8 @@ export class DsmClient {
   }
 
   private createPostRequest(request: DsmRequest): PostRequest {
-    const { multipart, signal } = request;
+    const { signal } = request;
     const path = this.getRequestPath(request);
-    if (multipart) return { path, ...multipart, signal };
     const { credentials } = this.options;
     const form = this.encodeRequest(request);
     return { path, body: credentials ? `${form}&${encodeCredentials(credentials)}` : form, signal };

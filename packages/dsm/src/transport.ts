@@ -46,19 +46,18 @@ export async function sendHttpRequest<Body>(
 
 export interface PostRequest {
   path: string;
-  body: string | ArrayBuffer;
-  /** Defaults to a URL-encoded form. */
-  contentType?: string;
+  /** A URL-encoded form. */
+  body: string;
   signal?: AbortSignal;
 }
 
 /** Returns the response as text, because DSM labels some JSON as `text/plain`. */
 export async function sendPostRequest(
   http: AxiosInstance,
-  { path, body, contentType = "application/x-www-form-urlencoded", signal }: PostRequest,
+  { path, body, signal }: PostRequest,
   context: string,
 ): Promise<string> {
-  const headers = { "Content-Type": contentType };
+  const headers = { "Content-Type": "application/x-www-form-urlencoded" };
   const response = await sendHttpRequest<string>(
     http,
     { method: "POST", url: path, data: body, headers, responseType: "text", signal },

@@ -82,10 +82,19 @@ describe("createLinkTasks", () => {
 });
 
 describe("createTorrentTask", () => {
+  function addTorrent(client, content, destinationPath) {
+    async function uploadTorrent({ target, contentType, bodyPrefix, bodySuffix }) {
+      const body = Buffer.concat([Buffer.from(bodyPrefix), content, Buffer.from(bodySuffix)]);
+      const config = { headers: { "Content-Type": contentType }, responseType: "text" };
+      return (await client.http.post(target, body, config)).data;
+    }
+    return createTorrentTask(client, uploadTorrent, destinationPath);
+  }
+
   test("adds a torrent with a Chinese name where the documented upload answers 101", async () => {
     const { client } = await startSignedInNas({ shares: [{ name: "电影 2026" }] });
 
-    await createTorrentTask(client, CHINESE_TORRENT, "/电影 2026");
+    await addTorrent(client, CHINESE_TORRENT, "/电影 2026");
 
     expect(await listTasks(client)).toMatchObject([
       { title: "春节晚会", source: "torrent", destination: "/电影 2026" },
@@ -101,7 +110,7 @@ describe("createTorrentTask", () => {
       return createSuccess();
     });
 
-    await createTorrentTask(client, content, "/downloads");
+    await addTorrent(client, content, "/downloads");
 
     expect([...receivedContent]).toEqual([...content]);
   });
@@ -113,7 +122,7 @@ describe("createTorrentTask", () => {
       file.fieldName === "file" ? createSuccess() : createFailure(101),
     );
 
-    await createTorrentTask(client, CHINESE_TORRENT, "/downloads");
+    await addTorrent(client, CHINESE_TORRENT, "/downloads");
 
     expect(findRequests(simulator, LEGACY_API)).toMatchObject([
       { method: "create", version: 3, account: "admin", parameters: { destination: "downloads" } },
@@ -123,7 +132,7 @@ describe("createTorrentTask", () => {
   test("reports content that is not a torrent", async () => {
     const { client } = await startSignedInNas();
 
-    await expect(createTorrentTask(client, new Uint8Array(8), "/downloads")).rejects.toMatchObject({
+    await expect(addTorrent(client, new Uint8Array(8), "/downloads")).rejects.toMatchObject({
       code: "torrent_rejected",
     });
   });

@@ -3,14 +3,17 @@ import { z } from "zod";
 import type { DsmClient, DsmRequest } from "../client.ts";
 import { AMBIGUOUS_PERMISSION_ERROR } from "../errorNumbers.ts";
 import { DsmError, hasDsmErrorCode } from "../errors.ts";
+import type { UploadEnvelope } from "../file-station/upload.ts";
+import { createMultipartEnvelope } from "../multipart.ts";
 import { ignoredDataSchema } from "../schemas.ts";
 import { TASK_API } from "./taskList.ts";
-import { createTorrentForm } from "./torrentForm.ts";
 
 // These fields also open a torrent's multipart body, in this order.
 const CREATE_CALL = { api: "SYNO.DownloadStation2.Task", method: "create", version: 2 };
 const LEGACY_CREATE_CALL = { api: TASK_API.api, version: 3, method: "create" };
 const TORRENT_FIELD_NAME = "torrent";
+/** DSM takes the task's title from the content, so the file name is a fixed ASCII one. */
+const TORRENT_PART = { name: "upload.torrent", contentType: "application/x-bittorrent" };
 
 const configSchema = z.object({ default_destination: z.string().catch("") });
 
@@ -30,16 +33,15 @@ function isApiRefusal(error: unknown): boolean {
 }
 
 /** Prefers DownloadStation2, because package 3.8.16 rejects the documented torrent upload. */
-async function sendCreateRequest(
-  client: DsmClient,
-  request: DsmRequest,
-  getLegacyRequest: () => DsmRequest,
+async function createWithFallback(
+  sendRequest: () => Promise<void>,
+  sendLegacyRequest: () => Promise<void>,
 ): Promise<void> {
   try {
-    await client.sendWriteRequest(request, ignoredDataSchema);
+    await sendRequest();
   } catch (error) {
     if (!isApiRefusal(error)) throw error;
-    await client.sendWriteRequest(getLegacyRequest(), ignoredDataSchema);
+    await sendLegacyRequest();
   }
 }
 
@@ -50,33 +52,55 @@ export async function createLinkTasks(
   destinationPath: string,
 ): Promise<void> {
   const destination = toDestinationParameter(destinationPath);
-  const parameters = { type: "url", url: links, destination, create_list: false };
-  await sendCreateRequest(client, { ...CREATE_CALL, parameters }, () => ({
+  const request = {
+    ...CREATE_CALL,
+    parameters: { type: "url", url: links, destination, create_list: false },
+  };
+  const legacyRequest = {
     ...LEGACY_CREATE_CALL,
     // The legacy API splits `uri` at every comma.
     parameters: { uri: links.map((link) => link.replaceAll(",", "%2C")), destination },
-  }));
+  };
+  await createWithFallback(
+    () => client.sendWriteRequest(request, ignoredDataSchema),
+    () => client.sendWriteRequest(legacyRequest, ignoredDataSchema),
+  );
 }
 
-/** The body carries no credentials: `client.http` must add them to the URL or as a cookie. */
+/**
+ * `uploadTorrent` sends the file inside an envelope and returns the response text. The envelope
+ * carries no credentials, so it must add them to the URL or as a cookie.
+ */
 export async function createTorrentTask(
   client: DsmClient,
-  content: Uint8Array,
+  uploadTorrent: (envelope: UploadEnvelope) => Promise<string>,
   destinationPath: string,
 ): Promise<void> {
+  async function sendForm(
+    call: Pick<DsmRequest, "api" | "method" | "version">,
+    fields: Record<string, string>,
+    fileFieldName: string,
+  ): Promise<void> {
+    const envelope = createMultipartEnvelope({
+      boundaryToken: Math.random().toString(36).slice(2),
+      fields: { ...call, ...fields },
+      file: { ...TORRENT_PART, fieldName: fileFieldName },
+    });
+    const responseText = await uploadTorrent({ ...envelope, target: client.getRequestPath(call) });
+    await client.parseResponse(call, responseText, ignoredDataSchema);
+  }
+
   const destination = toDestinationParameter(destinationPath);
-  const fields = {
-    ...CREATE_CALL,
+  const quotedFields = {
     type: JSON.stringify("file"),
     destination: JSON.stringify(destination),
     create_list: JSON.stringify(false),
     file: JSON.stringify([TORRENT_FIELD_NAME]),
   };
-  const multipart = createTorrentForm(fields, TORRENT_FIELD_NAME, content);
-  await sendCreateRequest(client, { ...CREATE_CALL, multipart }, () => ({
-    ...LEGACY_CREATE_CALL,
-    multipart: createTorrentForm({ ...LEGACY_CREATE_CALL, destination }, "file", content),
-  }));
+  await createWithFallback(
+    () => sendForm(CREATE_CALL, quotedFields, TORRENT_FIELD_NAME),
+    () => sendForm(LEGACY_CREATE_CALL, { destination }, "file"),
+  );
 }
 
 /** Returns the account's default destination, or null when it is unset or withheld. */

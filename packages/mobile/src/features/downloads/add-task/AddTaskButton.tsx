@@ -1,14 +1,15 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import AddLine from "react-native-remix-icon/src/icons/AddLine";
 import { ActionButton } from "../../../components/ui/ActionButton.tsx";
 import { ModalSheet } from "../../../components/ui/ModalSheet.tsx";
 import { useNasSession } from "../../../hooks/useNasSession.ts";
 import { useSingleMutation } from "../../../hooks/useSingleMutation.ts";
-import { showToast } from "../../../stores/toast.ts";
+import { showErrorToast, showToast } from "../../../stores/toast.ts";
 import { AddTaskForm, type TaskDraft } from "./AddTaskForm.tsx";
 import { addTasks, type TaskRequest } from "./addTasks.ts";
 import { DestinationPicker } from "./DestinationPicker.tsx";
+import { deleteStagedTorrent } from "./torrentFile.ts";
 
 const EMPTY_DRAFT: TaskDraft = { sourceType: "links", links: "", torrent: null };
 
@@ -28,6 +29,12 @@ export function AddTaskButton(): ReactNode {
     },
     meta: { showsOwnError: true },
   });
+
+  const hasTorrent = draft.torrent !== null;
+  useEffect(() => {
+    if (!hasTorrent) return;
+    return () => void deleteStagedTorrent().catch(showErrorToast);
+  }, [hasTorrent]);
 
   function closeSheet(): void {
     // The sheet is where a failure of the pending request appears.

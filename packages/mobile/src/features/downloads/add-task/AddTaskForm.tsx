@@ -11,8 +11,8 @@ import type { TaskRequest } from "./addTasks.ts";
 import { DestinationField } from "./DestinationField.tsx";
 import { linkFormSchema } from "./linkForm.ts";
 import { LinksField } from "./LinksField.tsx";
-import type { TorrentFile } from "./pickTorrent.ts";
 import { TorrentField } from "./TorrentField.tsx";
+import type { TorrentFile } from "./torrentFile.ts";
 import { useDestination } from "./useDestination.ts";
 
 const SOURCE_TYPES = ["links", "torrent"] as const;

@@ -10,7 +10,7 @@ import { TouchTarget } from "../../../components/ui/TouchTarget.tsx";
 import { useSingleMutation } from "../../../hooks/useSingleMutation.ts";
 import { getErrorMessage } from "../../../lib/errorMessage.ts";
 import { formatBytes } from "../../../lib/format.ts";
-import { pickTorrent, type TorrentFile } from "./pickTorrent.ts";
+import { pickTorrent, type TorrentFile } from "./torrentFile.ts";
 
 const getBoxClasses = tv({
   base: "min-h-36 items-center justify-center gap-1 rounded-control border border-field-border p-4",
@@ -44,7 +44,7 @@ export function TorrentField({ torrent, onChange }: TorrentFieldProps): ReactNod
         </AppText>
         <AppText variant="caption" tone="content-secondary">
           {torrent
-            ? t("downloads.add.torrentPicked", { size: formatBytes(torrent.content.length) })
+            ? t("downloads.add.torrentPicked", { size: formatBytes(torrent.sizeBytes) })
             : t("downloads.add.torrentHint")}
         </AppText>
       </TouchTarget>
