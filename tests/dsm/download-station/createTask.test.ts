@@ -48,19 +48,24 @@ describe("createLinkTasks", () => {
     expect(await listTasks(client)).toMatchObject([{ title: "Rain,Wind,Snow" }]);
   });
 
-  test("makes no second task when the reply is lost", async () => {
-    const { client, simulator } = await startSignedInNas();
-    simulator.overrideResponse({ api: CURRENT_API }, async (_, runRealHandler) => {
-      await runRealHandler();
-      return { dropConnection: true };
-    });
+  test.each([CURRENT_API, LEGACY_API])(
+    "makes one task when the reply of %s is lost",
+    async (api) => {
+      const { client, simulator } = await startSignedInNas();
+      if (api === LEGACY_API)
+        simulator.overrideResponse({ api: CURRENT_API }, () => createFailure(102));
+      simulator.overrideResponse({ api }, async (_, runRealHandler) => {
+        await runRealHandler();
+        return { dropConnection: true };
+      });
 
-    await expect(createLinkTasks(client, [COMMA_MAGNET], "/downloads")).rejects.toMatchObject({
-      code: "connection_lost",
-    });
+      await expect(createLinkTasks(client, [COMMA_MAGNET], "/downloads")).rejects.toMatchObject({
+        code: "connection_lost",
+      });
 
-    expect(await listTasks(client)).toHaveLength(1);
-  });
+      expect(await listTasks(client)).toHaveLength(1);
+    },
+  );
 
   test("reports a destination that does not exist", async () => {
     const { client } = await startSignedInNas();

@@ -56,6 +56,8 @@ export async function createLinkTasks(
     ...CREATE_CALL,
     parameters: { type: "url", url: links, destination, create_list: false },
   };
+  // Other clients send this by GET, which the proxy would repeat after a dropped connection.
+  // Package 3.8.16 rejects only its multipart POST, not the form.
   const legacyRequest = {
     ...LEGACY_CREATE_CALL,
     // The legacy API splits `uri` at every comma.
