@@ -36,7 +36,11 @@ function parseJson(call: DsmCall, text: string): unknown {
   }
 }
 
-function parseWithSchema<Data>(call: DsmCall, value: unknown, schema: z.ZodType<Data>): Data {
+export function parseWithSchema<Data>(
+  call: DsmCall,
+  value: unknown,
+  schema: z.ZodType<Data>,
+): Data {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
   const fieldPath = result.error.issues[0]?.path.join(".") ?? "";

@@ -1,6 +1,7 @@
 import { ADMIN_ACCOUNT, MEMBER_ACCOUNT } from "@homebay/dev/simulator/accounts.ts";
 import { createSuccess } from "@homebay/dev/simulator/index.ts";
 import { applyTaskAction, listDownloadTasks } from "@homebay/dsm/download-station";
+import { range } from "es-toolkit";
 import { startSignedInNas } from "../../support/dsmClient.ts";
 
 const ADMIN = { account: ADMIN_ACCOUNT.name, isAdmin: true };
@@ -51,6 +52,14 @@ describe("listDownloadTasks", () => {
       { sizeBytes: 0, downloadedBytes: 0, speedBps: 0 },
       { sizeBytes: 2048, downloadedBytes: 0, speedBps: 0 },
     ]);
+  });
+
+  test("returns all of 1,001 tasks in their order", async () => {
+    const taskIds = range(1_001).map((index) => `dbid_${index}`);
+
+    const tasks = await listRawTasks(taskIds.map((id) => ({ id })));
+
+    expect(tasks.map(({ id }) => id)).toEqual(taskIds);
   });
 
   test("reads a reply without tasks as an empty list", async () => {

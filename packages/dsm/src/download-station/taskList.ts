@@ -1,10 +1,14 @@
 import type { DownloadTask, IsoDateTime } from "@homebay/shared";
+import { chunk, delay } from "es-toolkit";
 import { z } from "zod";
 import type { DsmClient } from "../client.ts";
+import { parseWithSchema } from "../envelope.ts";
 import { createListSchema, epochSecondsSchema } from "../schemas.ts";
 import { parseTaskStatus } from "./taskStatus.ts";
 
 export const TASK_API = { api: "SYNO.DownloadStation.Task", version: 1 };
+/** Parsing 1,000 tasks in one step would block the phone's JavaScript thread at every poll. */
+const TASKS_PER_CHUNK = 250;
 
 /** Any of these numbers can be a string or absent. */
 const amountSchema = z.coerce.number().catch(0);
@@ -36,7 +40,8 @@ const taskSchema = z.object({
   status_extra: z.object({ error_detail: z.string().optional() }).nullish().catch(null),
   additional: additionalSchema.catch(() => additionalSchema.parse({})),
 });
-const taskListSchema = z.object({ tasks: createListSchema(taskSchema) });
+const taskChunkSchema = z.array(taskSchema);
+const taskListSchema = z.object({ tasks: createListSchema(z.unknown()) });
 
 type RawTask = z.infer<typeof taskSchema>;
 
@@ -78,8 +83,12 @@ export async function listDownloadTasks(
 ): Promise<DownloadTask[]> {
   const parameters = { offset: 0, limit: -1, additional: ["detail", "transfer"] };
   const request = { ...TASK_API, method: "list", parameters, signal };
-  const { tasks } = await client.sendReadRequest(request, taskListSchema);
-  return tasks
-    .filter(({ username }) => isAdmin || username.toLowerCase() === account.toLowerCase())
-    .map(toDownloadTask);
+  const { tasks: rawTasks } = await client.sendReadRequest(request, taskListSchema);
+
+  const tasks: DownloadTask[] = [];
+  for (const rawChunk of chunk(rawTasks, TASKS_PER_CHUNK)) {
+    tasks.push(...parseWithSchema(request, rawChunk, taskChunkSchema).map(toDownloadTask));
+    if (rawTasks.length > TASKS_PER_CHUNK) await delay(0);
+  }
+  return tasks.filter(({ owner }) => isAdmin || owner.toLowerCase() === account.toLowerCase());
 }
