@@ -54,7 +54,7 @@ describe("createLinkTasks", () => {
       const { client, simulator } = await startSignedInNas();
       if (api === LEGACY_API)
         simulator.overrideResponse({ api: CURRENT_API }, () => createFailure(102));
-      simulator.overrideResponse({ api }, async (_, runRealHandler) => {
+      simulator.overrideResponse({ api, method: "create" }, async (_, runRealHandler) => {
         await runRealHandler();
         return { dropConnection: true };
       });
