@@ -1,4 +1,4 @@
-import { findFileNameProblem, getAvailableFileName } from "./fileName.ts";
+import { createFileNameAllocator, findFileNameProblem, getAvailableFileName } from "./fileName.ts";
 
 test.each([
   ["IMG.jpg", [], "IMG.jpg"],
@@ -15,6 +15,14 @@ test("getAvailableFileName shortens a name that the number would make too long",
   const name = `${"字".repeat(83)}.jpg`;
 
   expect(getAvailableFileName(name, [name])).toBe(`${"字".repeat(82)} (1).jpg`);
+});
+
+test("createFileNameAllocator never returns a name twice", () => {
+  const allocateName = createFileNameAllocator(["a (2).jpg"]);
+
+  const names = ["a.jpg", "a.jpg", "a (1).jpg", "a.jpg"].map(allocateName);
+
+  expect(names).toEqual(["a.jpg", "a (1).jpg", "a (1) (1).jpg", "a (3).jpg"]);
 });
 
 test.each([

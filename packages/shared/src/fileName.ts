@@ -27,14 +27,30 @@ export function getNumberedFileName(name: string, copyNumber: number): string {
   return characters.join("") + suffix;
 }
 
+/**
+ * Returns a function that works like `getAvailableFileName` and never returns a name twice. Each
+ * name continues from its last number, so numbering many equal names takes linear time.
+ */
+export function createFileNameAllocator(existingNames: Iterable<string>): (name: string) => string {
+  const usedNames = new Set(existingNames);
+  const lastNumberByName = new Map<string, number>();
+
+  return (name) => {
+    let copyNumber = lastNumberByName.get(name) ?? 0;
+    let candidate = name;
+    while (usedNames.has(candidate)) {
+      copyNumber += 1;
+      candidate = getNumberedFileName(name, copyNumber);
+    }
+    lastNumberByName.set(name, copyNumber);
+    usedNames.add(candidate);
+    return candidate;
+  };
+}
+
 /** Returns `name`, or the first `name (n).ext` that is not in `existingNames`. */
 export function getAvailableFileName(name: string, existingNames: Iterable<string>): string {
-  const usedNames = existingNames instanceof Set ? existingNames : new Set(existingNames);
-  let candidate = name;
-  for (let copyNumber = 1; usedNames.has(candidate); copyNumber += 1) {
-    candidate = getNumberedFileName(name, copyNumber);
-  }
-  return candidate;
+  return createFileNameAllocator(existingNames)(name);
 }
 
 /** Returns why DSM refuses `name` for a new file or directory, or null when it is legal. */

@@ -1,5 +1,5 @@
 import {
-  getAvailableFileName,
+  createFileNameAllocator,
   getBaseName,
   getParentPath,
   joinPath,
@@ -41,11 +41,10 @@ async function renameBinConflicts(
   const conflicts = await findConflicts(client, paths, binDirectoryPath);
   if (conflicts.length === 0) return;
   const binEntries = await listDirectory(client, { path: binDirectoryPath });
-  const usedNames = new Set([...binEntries.map(({ name }) => name), ...paths.map(getBaseName)]);
+  const usedNames = [...binEntries.map(({ name }) => name), ...paths.map(getBaseName)];
+  const allocateName = createFileNameAllocator(usedNames);
   for (const name of conflicts.map(getBaseName)) {
-    const availableName = getAvailableFileName(name, usedNames);
-    usedNames.add(availableName);
-    await renameEntry(client, joinPath(binDirectoryPath, name), availableName);
+    await renameEntry(client, joinPath(binDirectoryPath, name), allocateName(name));
   }
 }
 

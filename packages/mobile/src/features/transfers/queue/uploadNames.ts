@@ -5,7 +5,7 @@ import {
   lookUpEntries,
   type PathLookup,
 } from "@homebay/dsm/file-station";
-import { getAvailableFileName } from "@homebay/shared";
+import { createFileNameAllocator } from "@homebay/shared";
 import { groupBy, isEqual, partition, pick } from "es-toolkit";
 import { withFailure } from "./errors.ts";
 import {
@@ -58,10 +58,9 @@ async function assignFreeNames(
   for (const [path, directoryUploads] of Object.entries(uploadsByDirectory)) {
     const entries = await listDirectory(client, { path });
     const owners = nameOwners.filter(({ directoryPath }) => directoryPath === path);
-    const usedNames = new Set([...entries, ...owners].map(({ name }) => name));
+    const allocateName = createFileNameAllocator([...entries, ...owners].map(({ name }) => name));
     for (const upload of directoryUploads) {
-      const name = getAvailableFileName(upload.name, usedNames);
-      usedNames.add(name);
+      const name = allocateName(upload.name);
       renamedUploads.push({ ...withState(upload, "queued"), name, conflictChoice: null });
     }
   }
