@@ -11,6 +11,7 @@ import {
 import { getDirectorySize } from "./directorySize.ts";
 import { lookUpEntries, type PathLookups } from "./fileInfo.ts";
 import { getIncompleteOutcome, type ItemOutcome, processInBatches } from "./itemOutcome.ts";
+import { mapPathChunks } from "./pathChunks.ts";
 import { type TaskOptions, type TaskReport, toErrorReport } from "./writeTask.ts";
 
 function getTargetPath(path: string, destinationPath: string): string {
@@ -29,8 +30,8 @@ function selectConflicts(
   paths: readonly string[],
   destinationPath: string,
   lookups: PathLookups,
+  claimedPaths = new Set<string>(),
 ): string[] {
-  const claimedPaths = new Set<string>();
   return paths.filter((path) => {
     const targetPath = getTargetPath(path, destinationPath);
     const isTaken = claimedPaths.has(targetPath) || lookups.get(targetPath).status === "found";
@@ -46,8 +47,13 @@ export async function findConflicts(
   destinationPath: string,
   signal?: AbortSignal,
 ): Promise<string[]> {
-  const targetPaths = paths.map((path) => getTargetPath(path, destinationPath));
-  return selectConflicts(paths, destinationPath, await lookUpEntries(client, targetPaths, signal));
+  const claimedPaths = new Set<string>();
+  const conflicts = await mapPathChunks(paths, async (chunkPaths) => {
+    const targetPaths = chunkPaths.map((path) => getTargetPath(path, destinationPath));
+    const lookups = await lookUpEntries(client, targetPaths, signal);
+    return selectConflicts(chunkPaths, destinationPath, lookups, claimedPaths);
+  });
+  return conflicts.flat();
 }
 
 /** Returns the error of each path that cannot start, so that it does not abort the others. */
@@ -134,7 +140,7 @@ export async function copyOrMoveEntries(
   request: CopyMoveRequest,
   options: TaskOptions = {},
 ): Promise<ItemOutcome[]> {
-  assertValidCopyMove(request);
+  await mapPathChunks(request.paths, (paths) => assertValidCopyMove({ ...request, paths }));
   return processInBatches([request.paths], options, async (batchPaths, batchOptions) => {
     const errorByPath = await findPreconditionErrors(client, { ...request, paths: batchPaths });
     const paths = batchPaths.filter((path) => !errorByPath.has(path));

@@ -2,7 +2,7 @@ import type { DsmClient } from "../client.ts";
 import { lookUpEntries, type PathLookup } from "./fileInfo.ts";
 import { getIncompleteOutcome, type ItemOutcome, processInBatches } from "./itemOutcome.ts";
 import { startTask } from "./task.ts";
-import { assertRemovablePath } from "./validation.ts";
+import { assertRemovablePaths } from "./validation.ts";
 import { type TaskOptions, type TaskReport, toErrorReport, waitForWriteTask } from "./writeTask.ts";
 
 const DELETE_API = { api: "SYNO.FileStation.Delete", version: 2 };
@@ -39,7 +39,7 @@ export async function deleteEntries(
   paths: readonly string[],
   options: TaskOptions = {},
 ): Promise<ItemOutcome[]> {
-  paths.forEach(assertRemovablePath);
+  await assertRemovablePaths(paths);
   return processInBatches([paths], options, async (batchPaths, batchOptions) => {
     // DSM deletes a missing path without an error, which would pass for a recycled file.
     const lookups = await lookUpEntries(client, batchPaths);

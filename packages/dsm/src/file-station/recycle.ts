@@ -7,7 +7,7 @@ import {
   ROOT_PATH,
   splitPath,
 } from "@homebay/shared";
-import { groupBy, partition } from "es-toolkit";
+import { partition } from "es-toolkit";
 import type { DsmClient } from "../client.ts";
 import { hasDsmErrorCode } from "../errors.ts";
 import { isRefusal } from "../refusal.ts";
@@ -16,6 +16,7 @@ import { ensureDirectory } from "./createDirectory.ts";
 import { deleteEntries } from "./delete.ts";
 import { listDirectory } from "./directoryListing.ts";
 import { type ItemOutcome, processInBatches } from "./itemOutcome.ts";
+import { groupSiblings } from "./pathChunks.ts";
 import { groupByRecycleBinState } from "./recycleBinState.ts";
 import { renameEntry } from "./rename.ts";
 import type { TaskOptions } from "./writeTask.ts";
@@ -89,7 +90,7 @@ export async function recycleEntries(
   const groups = await groupByRecycleBinState(client, paths, isAdmin);
   const pathsToMove = new Set(groups.listable);
   const allOutcomes = await processInBatches(
-    Object.values(groupBy([...groups.enabled, ...groups.listable], getParentPath)),
+    await groupSiblings([...groups.enabled, ...groups.listable]),
     options,
     (batchPaths, batchOptions) =>
       batchPaths.some((path) => pathsToMove.has(path))

@@ -7,13 +7,14 @@ import {
   ROOT_PATH,
   splitPath,
 } from "@homebay/shared";
-import { partition } from "es-toolkit";
+import { memoize } from "es-toolkit";
 import { z } from "zod";
 import type { DsmClient } from "../client.ts";
 import { hasDsmErrorCode } from "../errors.ts";
 import { assertListable } from "./directoryListing.ts";
 import { lookUpDetails } from "./fileInfo.ts";
-import { assertRemovablePath } from "./validation.ts";
+import { mapPathChunks } from "./pathChunks.ts";
+import { assertRemovablePaths } from "./validation.ts";
 
 /**
  * - `enabled`: DSM's Delete call recycles.
@@ -94,31 +95,44 @@ async function findMountPoints(client: DsmClient, paths: string[]): Promise<stri
   });
 }
 
+async function getPathStates(
+  client: DsmClient,
+  paths: string[],
+  isAdmin: boolean,
+): Promise<Map<string, RecycleBinState>> {
+  const stateByPath = new Map<string, RecycleBinState>();
+  const getCachedState = memoize((shareName: string) => getShareState(client, shareName, isAdmin));
+  for (const path of paths) {
+    const [shareName = ""] = splitPath(path);
+    stateByPath.set(path, isInRecycleBin(path) ? "permanent" : await getCachedState(shareName));
+  }
+
+  // The bin of a share does not cover another server's files that are mounted inside it.
+  const enabledPaths = paths.filter((path) => stateByPath.get(path) === "enabled");
+  const mountPoints = await findMountPoints(client, enabledPaths);
+  for (const path of enabledPaths) {
+    const isMounted = mountPoints.some((mountPoint) => isWithinDirectory(path, mountPoint));
+    if (isMounted) stateByPath.set(path, "unconfirmed");
+  }
+  return stateByPath;
+}
+
 /** Groups `paths` by what removing them would do now. Nothing is cached between calls. */
 export async function groupByRecycleBinState(
   client: DsmClient,
   paths: readonly string[],
   isAdmin: boolean,
 ): Promise<Record<RecycleBinState, string[]>> {
-  paths.forEach(assertRemovablePath);
+  await assertRemovablePaths(paths);
   const groups: Record<RecycleBinState, string[]> = {
     enabled: [],
     listable: [],
-    permanent: paths.filter(isInRecycleBin),
+    permanent: [],
     unconfirmed: [],
   };
-  const stateByShare = new Map<string, RecycleBinState>();
-  for (const path of paths.filter((path) => !isInRecycleBin(path))) {
-    const [shareName = ""] = splitPath(path);
-    const state = stateByShare.get(shareName) ?? (await getShareState(client, shareName, isAdmin));
-    stateByShare.set(shareName, state);
-    groups[state].push(path);
-  }
-
-  // The bin of a share does not cover another server's files that are mounted inside it.
-  const mountPoints = await findMountPoints(client, groups.enabled);
-  const [mountedPaths, enabled] = partition(groups.enabled, (path) =>
-    mountPoints.some((mountPoint) => isWithinDirectory(path, mountPoint)),
-  );
-  return { ...groups, enabled, unconfirmed: [...groups.unconfirmed, ...mountedPaths] };
+  await mapPathChunks(paths, async (chunkPaths) => {
+    const stateByPath = await getPathStates(client, chunkPaths, isAdmin);
+    stateByPath.forEach((state, path) => groups[state].push(path));
+  });
+  return groups;
 }

@@ -6,7 +6,6 @@ import {
   ROOT_PATH,
   splitPath,
 } from "@homebay/shared";
-import { groupBy } from "es-toolkit";
 import type { DsmClient } from "../client.ts";
 import { DsmError } from "../errors.ts";
 import { copyOrMoveEntries } from "./copyMove.ts";
@@ -14,6 +13,7 @@ import { ensureDirectory } from "./createDirectory.ts";
 import { listDirectory } from "./directoryListing.ts";
 import { lookUpEntries, type PathLookup } from "./fileInfo.ts";
 import { type ItemOutcome, processInBatches } from "./itemOutcome.ts";
+import { groupSiblings, mapPathChunks } from "./pathChunks.ts";
 import { assertRemovablePath } from "./validation.ts";
 import type { TaskOptions } from "./writeTask.ts";
 
@@ -35,17 +35,28 @@ async function expandMirroredDirectories(
   paths: readonly string[],
   signal?: AbortSignal,
 ): Promise<string[]> {
-  const lookups = await lookUpEntries(client, [...paths, ...paths.map(getOriginalPath)], signal);
   const pathGroups: string[][] = [];
-  for (const path of paths) {
-    if (isDirectory(lookups.get(path)) && isDirectory(lookups.get(getOriginalPath(path)))) {
-      const childPaths = (await listDirectory(client, { path }, signal)).map((child) => child.path);
-      pathGroups.push(await expandMirroredDirectories(client, childPaths, signal));
-    } else {
-      pathGroups.push([path]);
+  await mapPathChunks(paths, async (chunkPaths) => {
+    const originalPaths = chunkPaths.map(getOriginalPath);
+    const lookups = await lookUpEntries(client, [...chunkPaths, ...originalPaths], signal);
+    for (const path of chunkPaths) {
+      if (isDirectory(lookups.get(path)) && isDirectory(lookups.get(getOriginalPath(path)))) {
+        const children = await listDirectory(client, { path }, signal);
+        const childPaths = children.map((child) => child.path);
+        pathGroups.push(await expandMirroredDirectories(client, childPaths, signal));
+      } else {
+        pathGroups.push([path]);
+      }
     }
-  }
+  });
   return pathGroups.flat();
+}
+
+function assertRestorablePath(path: string): void {
+  assertRemovablePath(path);
+  if (!isInRecycleBin(path)) {
+    throw new DsmError("invalid_parameter", `path ${JSON.stringify(path)} is not in a recycle bin`);
+  }
 }
 
 /** Moves listed entries out of a recycle bin. One whose original path is taken stays there. */
@@ -54,12 +65,9 @@ export async function restoreEntries(
   binPaths: readonly string[],
   options: TaskOptions = {},
 ): Promise<ItemOutcome[]> {
-  binPaths.forEach(assertRemovablePath);
-  if (!binPaths.every(isInRecycleBin)) {
-    throw new DsmError("invalid_parameter", "binPaths has a path outside a recycle bin");
-  }
+  await mapPathChunks(binPaths, (paths) => paths.forEach(assertRestorablePath));
   const expandedPaths = await expandMirroredDirectories(client, binPaths, options.signal);
-  const siblingGroups = Object.values(groupBy(expandedPaths, getParentPath));
+  const siblingGroups = await groupSiblings(expandedPaths);
   return processInBatches(siblingGroups, options, async (paths, batchOptions) => {
     const destinationPath = getParentPath(getOriginalPath(paths[0] ?? ""));
     await ensureDirectory(client, destinationPath);

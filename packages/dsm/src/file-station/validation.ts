@@ -1,5 +1,6 @@
 import { findFileNameProblem, isProtectedRoot, isWellFormedPath, ROOT_PATH } from "@homebay/shared";
 import { DsmError } from "../errors.ts";
+import { mapPathChunks } from "./pathChunks.ts";
 
 /** The root is refused too: only `listShares` can address it. */
 export function assertValidPath(path: string): void {
@@ -12,6 +13,10 @@ export function assertValidPath(path: string): void {
 export function assertRemovablePath(path: string): void {
   assertValidPath(path);
   if (isProtectedRoot(path)) throw new DsmError("protected_path", `path ${JSON.stringify(path)}`);
+}
+
+export async function assertRemovablePaths(paths: readonly string[]): Promise<void> {
+  await mapPathChunks(paths, (chunkPaths) => chunkPaths.forEach(assertRemovablePath));
 }
 
 export function assertValidName(name: string): void {

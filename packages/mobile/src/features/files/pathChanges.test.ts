@@ -10,10 +10,10 @@ function createEntries(...paths) {
   }));
 }
 
-test("getTopLevelPaths drops the content of a listed directory, but not its namesake", () => {
+test("getTopLevelPaths drops the content of a listed directory, but not its namesake", async () => {
   const entries = createEntries("/photo/trip/day/a.jpg", "/photo/trip", "/photo/trip 2/a.jpg");
 
-  expect(getTopLevelPaths(entries)).toEqual(["/photo/trip", "/photo/trip 2/a.jpg"]);
+  expect(await getTopLevelPaths(entries)).toEqual(["/photo/trip", "/photo/trip 2/a.jpg"]);
 });
 
 describe("applyPathChanges", () => {

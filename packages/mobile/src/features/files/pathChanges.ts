@@ -5,7 +5,8 @@ import {
   getParentPath,
   ROOT_PATH,
 } from "@homebay/shared";
-import { memoize } from "es-toolkit";
+import { compact, memoize } from "es-toolkit";
+import { mapInTimeSlices } from "../../lib/timeSlices.ts";
 
 /** The new path of each moved or renamed entry, and null for each removed one. */
 export type PathChanges = ReadonlyMap<string, string | null>;
@@ -16,10 +17,12 @@ function findSelfOrAncestor(path: string, paths: Pick<Set<string>, "has">): stri
 }
 
 /** Search results can hold a directory and its content, which an operation must not handle twice. */
-export function getTopLevelPaths(entries: readonly FileEntry[]): string[] {
+export async function getTopLevelPaths(entries: readonly FileEntry[]): Promise<string[]> {
   const directoryPaths = new Set(entries.filter(({ isDir }) => isDir).map(({ path }) => path));
   const isCovered = memoize((path: string) => findSelfOrAncestor(path, directoryPaths) !== null);
-  return entries.map(({ path }) => path).filter((path) => !isCovered(getParentPath(path)));
+  return compact(
+    await mapInTimeSlices(entries, ({ path }) => (isCovered(getParentPath(path)) ? null : path)),
+  );
 }
 
 /** A change of a directory also applies to the entries below it. */

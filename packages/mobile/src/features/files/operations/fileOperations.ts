@@ -12,18 +12,21 @@ import {
 import { getBaseName, isInRecycleBin, joinPath } from "@homebay/shared";
 import { difference } from "es-toolkit";
 import { removeFromListings } from "../../../api/fileQueries.ts";
+import { mapInTimeSlices } from "../../../lib/timeSlices.ts";
 import { updateEntrySets } from "../entrySetQueries.ts";
 import type { OperationResult, QuestionKind } from "./operationStore.ts";
 import { type OperationContext, type OperationRequest, runOperation } from "./runOperation.ts";
 
-function recordPathChanges(
+async function recordPathChanges(
   { session }: OperationContext,
   outcomes: ItemOutcome[],
   getNewPath: (path: string) => string | null,
-): void {
+): Promise<void> {
   const donePaths = outcomes.filter(({ status }) => status === "done").map(({ path }) => path);
   removeFromListings(session, new Set(donePaths));
-  updateEntrySets(session, new Map(donePaths.map((path) => [path, getNewPath(path)])));
+  const changes = new Map<string, string | null>();
+  await mapInTimeSlices(donePaths, (path) => changes.set(path, getNewPath(path)));
+  updateEntrySets(session, changes);
 }
 
 async function copyOrMovePaths(
@@ -38,7 +41,9 @@ async function copyOrMovePaths(
   const options = context.showProgress(operation, paths.length);
   const outcomes = await copyOrMoveEntries(client, { operation, paths, destinationPath }, options);
   if (operation === "move") {
-    recordPathChanges(context, outcomes, (path) => joinPath(destinationPath, getBaseName(path)));
+    await recordPathChanges(context, outcomes, (path) =>
+      joinPath(destinationPath, getBaseName(path)),
+    );
   }
   return { kind: operation, outcomes, skippedCount: conflicts.length };
 }
@@ -73,7 +78,7 @@ async function removePaths(context: OperationContext): Promise<OperationResult |
 
   const outcomes = [...recycling.outcomes, ...deleteOutcomes];
   if (outcomes.length === 0) return null;
-  recordPathChanges(context, outcomes, () => null);
+  await recordPathChanges(context, outcomes, () => null);
   const kind = deleteOutcomes.length > 0 ? "delete" : "recycle";
   return { kind, outcomes, skippedCount: context.paths.length - outcomes.length };
 }

@@ -40,11 +40,11 @@ export interface OperationContext {
 /** Resolves to null when the user declined before anything changed. */
 type OperationSteps = (context: OperationContext) => Promise<OperationResult | null>;
 
-function createContext(
+async function createContext(
   id: string,
   { session, entries, onStart }: OperationRequest,
   signal: AbortSignal,
-): OperationContext {
+): Promise<OperationContext> {
   const setStage = (stage: OperationStage): void => updateOperation(id, { stage });
 
   /** The end of the session declines, so that the question is not shown after the next sign-in. */
@@ -58,7 +58,7 @@ function createContext(
 
   return {
     session,
-    paths: getTopLevelPaths(entries),
+    paths: await getTopLevelPaths(entries),
     signal,
     askConfirmation,
     showProgress: (kind, itemCount) => {
@@ -106,7 +106,7 @@ export async function runOperation(
   });
 
   try {
-    const result = await runSteps(createContext(id, request, controller.signal));
+    const result = await runSteps(await createContext(id, request, controller.signal));
     if (result) showResult(id, result);
     else deleteOperation(id);
   } catch (error) {
