@@ -6,7 +6,7 @@ import {
 import { getOperations } from "@homebay/mobile/src/features/files/operations/operationStore.ts";
 import { useToastStore } from "@homebay/mobile/src/stores/toast.ts";
 import { noop } from "es-toolkit";
-import { listNasDirectory, readNasFile } from "../support/nasFiles.ts";
+import { listNasDirectory, readNasFile, writeNasFiles } from "../support/nasFiles.ts";
 import { waitUntil } from "../transfers/testQueue.ts";
 import { startTestSession } from "./testSession.ts";
 
@@ -45,6 +45,24 @@ test("a conflict is skipped after a question, and never overwritten", async () =
   expect(useToastStore.getState().toast.message).toBe("已复制 1 项，跳过 1 项");
   expect(readNasFile(nas.simulator, "/photo/a")).toBe("old");
   expect(readNasFile(nas.simulator, "/photo/b")).toBe("new");
+});
+
+test("a cancelled copy that leaves part of a directory ends in a report", async () => {
+  const nas = await startTestSession(FILES, { fileStation: { taskStepDelayMs: 60_000 } });
+  const getOperation = () => getOperations(nas.session)[0];
+  nas.simulator.overrideResponse({ method: "status" }, (_request, runRealHandler) => {
+    writeNasFiles(nas.simulator, { "/video/trip/": "" });
+    getOperation().cancel();
+    return runRealHandler();
+  });
+  const request = await createRequest(nas, ["/photo/trip"]);
+
+  startCopyOrMove(request, { operation: "copy", destinationPath: "/video" });
+  await waitUntil(() => getOperation().stage.name === "reporting");
+
+  expect(getOperation().stage.result.outcomes).toEqual([
+    { path: "/photo/trip", status: "cancelled", hasPartialTarget: true },
+  ]);
 });
 
 test("files of two shares are recycled into the bin of each", async () => {

@@ -119,6 +119,16 @@ test("after a vanished task, only the completely copied directory is done", asyn
   expect(outcomes).toEqual({ "/photo/complete": "done", "/photo/partial": "failed: task_missing" });
 });
 
+test("a copy that ends early reports the truncated file that it leaves", async () => {
+  const { simulator, client } = await startNasWithFiles({ "/photo/a.mov": "0123456789" });
+  discardFinishedTasks(simulator, () => writeNasFiles(simulator, { "/photo/to/a.mov": "0123" }));
+  const request = { operation: "copy", paths: ["/photo/a.mov"], destinationPath };
+
+  const outcomes = await copyOrMoveEntries(client, request);
+
+  expect(outcomes).toMatchObject([{ status: "failed", hasPartialTarget: true }]);
+});
+
 test("a start without an answer has an unknown outcome and is not sent again", async () => {
   const { simulator, client } = await startNasWithFiles({ "/photo/a": "" });
   simulator.overrideResponse({ api, method: "start" }, () => ({ dropConnection: true }));

@@ -106,7 +106,8 @@ async function verifyItem(
     source.status === "found"
       ? operation === "copy" && (await isCompleteCopy(client, source.entry, target.entry, report))
       : operation === "move";
-  return isDone ? { path, status: "done" } : getIncompleteOutcome(path, report);
+  if (isDone) return { path, status: "done" };
+  return { ...getIncompleteOutcome(path, report), hasPartialTarget: true };
 }
 
 async function runVerifiedTask(

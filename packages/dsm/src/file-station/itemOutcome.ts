@@ -6,11 +6,17 @@ import type { TaskOptions, TaskReport } from "./writeTask.ts";
 
 const PATHS_PER_TASK = 500;
 
-/** What happened to one path, as verified on the NAS. */
-export type ItemOutcome =
-  | { path: string; status: "done" | "cancelled" }
+type ItemStatus =
+  | { status: "done" | "cancelled" }
   /** `unknown`: the NAS could not be asked, or may still be working on the path. */
-  | { path: string; status: "failed" | "unknown"; error: unknown };
+  | { status: "failed" | "unknown"; error: unknown };
+
+/** What happened to one path, as verified on the NAS. */
+export type ItemOutcome = ItemStatus & {
+  path: string;
+  /** A copy or move is not done, yet its destination has an entry under the final name. */
+  hasPartialTarget?: boolean;
+};
 
 /** Explains why the task did not complete `path`. */
 export function getIncompleteOutcome(path: string, report: TaskReport): ItemOutcome {

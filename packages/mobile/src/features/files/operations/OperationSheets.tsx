@@ -1,3 +1,4 @@
+import type { ItemOutcome } from "@homebay/dsm/file-station";
 import { getBaseName } from "@homebay/shared";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,14 +12,13 @@ import { ConfirmationCard } from "../../../components/ui/ConfirmationCard.tsx";
 import { ConfirmationSheet } from "../../../components/ui/ConfirmationSheet.tsx";
 import { ModalSheet } from "../../../components/ui/ModalSheet.tsx";
 import { useNasSession } from "../../../hooks/useNasSession.ts";
-import { getErrorMessage } from "../../../lib/errorMessage.ts";
 import {
   deleteOperation,
   type OperationResult,
   type Question,
   useOperations,
 } from "./operationStore.ts";
-import { formatResultSummary, isProblem } from "./resultSummary.ts";
+import { formatResultSummary, getProblemText, isProblem } from "./resultSummary.ts";
 
 const MAX_QUESTION_NAMES = 8;
 const MAX_REPORTED_PROBLEMS = 50;
@@ -77,6 +77,21 @@ function QuestionSheet({ question }: { question: Question }): ReactNode {
   );
 }
 
+function ProblemRow({ outcome }: { outcome: ItemOutcome }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View accessible>
+      <EntryName path={outcome.path} />
+      <AppText variant="caption" tone={outcome.status === "failed" ? "danger" : "warning"}>
+        {getProblemText(outcome)}
+      </AppText>
+      {outcome.hasPartialTarget && (
+        <AppText variant="caption">{t("files.operations.partialTarget")}</AppText>
+      )}
+    </View>
+  );
+}
+
 interface ReportSheetProps {
   result: OperationResult;
   onClose: () => void;
@@ -98,13 +113,8 @@ function ReportSheet({ result, onClose }: ReportSheetProps): ReactNode {
             { label: t("files.operations.acknowledge"), variant: "outline", onPress: onClose },
           ]}
         >
-          {problems.slice(0, MAX_REPORTED_PROBLEMS).map(({ path, status, error }) => (
-            <View key={path} accessible>
-              <EntryName path={path} />
-              <AppText variant="caption" tone={status === "failed" ? "danger" : "warning"}>
-                {status === "failed" ? getErrorMessage(error) : t("files.operations.unknownItem")}
-              </AppText>
-            </View>
+          {problems.slice(0, MAX_REPORTED_PROBLEMS).map((outcome) => (
+            <ProblemRow key={outcome.path} outcome={outcome} />
           ))}
           <OmittedCount amount={problems.length - MAX_REPORTED_PROBLEMS} />
         </ConfirmationCard>

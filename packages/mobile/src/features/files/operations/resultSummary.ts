@@ -1,12 +1,17 @@
 import type { ItemOutcome } from "@homebay/dsm/file-station";
 import { compact, countBy } from "es-toolkit";
+import { getErrorMessage } from "../../../lib/errorMessage.ts";
 import { i18n } from "../../../locales/i18n.ts";
 import type { OperationResult } from "./operationStore.ts";
 
-type ProblemOutcome = Extract<ItemOutcome, { error: unknown }>;
+export function isProblem({ status, hasPartialTarget = false }: ItemOutcome): boolean {
+  return status === "failed" || status === "unknown" || hasPartialTarget;
+}
 
-export function isProblem(outcome: ItemOutcome): outcome is ProblemOutcome {
-  return outcome.status === "failed" || outcome.status === "unknown";
+export function getProblemText(outcome: ItemOutcome): string {
+  if (outcome.status === "failed") return getErrorMessage(outcome.error);
+  if (outcome.status === "unknown") return i18n.t("files.operations.unknownItem");
+  return i18n.t("errors.dsm.cancelled");
 }
 
 /** Accounts for every entry, such as `已移动 3 项，跳过 1 项，2 项失败`. */
