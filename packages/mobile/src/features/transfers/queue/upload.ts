@@ -5,13 +5,11 @@ import {
   parseUploadResponse,
   type PathLookup,
 } from "@homebay/dsm/file-station";
-import { ConnectionError } from "@homebay/shared";
+import { uploadInEnvelope } from "../../../api/fileUpload.ts";
 import type { AttemptOptions, QueueContext, TransferConnection } from "./context.ts";
 import { TransferError, withFailure } from "./errors.ts";
 import { getRemotePath, type Upload, withState } from "./transfer.ts";
 import { findOverwriteConflict } from "./uploadNames.ts";
-
-const PROXY_FAILURE_STATUS = 502;
 
 /** Sends the staged file. The proxy wraps it in the multipart envelope. */
 export async function sendUpload(
@@ -27,29 +25,17 @@ export async function sendUpload(
   const conflict = await findOverwriteConflict(client, upload, options.signal);
   if (conflict) return conflict;
 
-  const { target, contentType, bodyPrefix, bodySuffix } = createUploadEnvelope(client, {
+  const envelope = createUploadEnvelope(client, {
     directoryPath: upload.directoryPath,
     name: upload.name,
     overwrite: upload.conflictChoice === "overwrite",
     mtimeMs: upload.mtimeMs,
     boundaryToken: upload.id,
   });
-  const headers = { "Content-Type": contentType };
-  const route = await openRoute({ headers, bodyPrefix, bodySuffix });
-  try {
-    const url = (await route.getBaseUrl()) + target;
-    // The route reports the exact connection failure to the session.
-    const response = await services.fileTransport
-      .uploadFile({ ...options, url, fileUri })
-      .catch(() => null);
-    if (!response || response.status === PROXY_FAILURE_STATUS) {
-      throw new ConnectionError("connection_lost");
-    }
-    await parseUploadResponse(client, response.body);
-    return withState(upload, "verifying");
-  } finally {
-    await route.close();
-  }
+  const channel = { fileTransport: services.fileTransport, openRoute };
+  const responseText = await uploadInEnvelope(channel, envelope, { ...options, fileUri });
+  await parseUploadResponse(client, responseText);
+  return withState(upload, "verifying");
 }
 
 function isStored({ bytesTotal }: Upload, lookup: PathLookup): boolean {
