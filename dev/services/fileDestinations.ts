@@ -1,5 +1,6 @@
 import type { FileDestinations } from "@homebay/mobile/src/services/fileDestinations.ts";
 import { browserLocalFiles, readBlob } from "./localFiles.ts";
+import { requestBrowserPermission } from "./permissions.ts";
 
 function getFileName(uri: string): string {
   return decodeURIComponent(uri.slice(uri.lastIndexOf("/") + 1));
@@ -24,7 +25,7 @@ export const browserFileDestinations: FileDestinations = {
     await startBrowserDownload(savedUri);
     return savedUri;
   },
-  requestGalleryPermission: () => Promise.resolve(true),
+  requestGalleryPermission: () => requestBrowserPermission("gallery"),
   saveToGallery: startBrowserDownload,
   shareFile: startBrowserDownload,
   openFile: startBrowserDownload,

@@ -1,8 +1,6 @@
 import type { PickedFile, Pickers } from "@homebay/mobile/src/services/pickers.ts";
 import { browserLocalFiles, writeBlob } from "./localFiles.ts";
-
-/** `sessionStorage.deniedPermission = "camera"` (or `"gallery"`) previews a refusal. */
-const DENIED_PERMISSION_KEY = "deniedPermission";
+import { requestBrowserPermission } from "./permissions.ts";
 
 async function copyToCache(file: File): Promise<PickedFile> {
   const uri = browserLocalFiles.getCacheUri("picked", crypto.randomUUID());
@@ -22,10 +20,8 @@ async function showFileDialog(accept: string, multiple: boolean): Promise<Picked
 
 /** The browser's file dialog stands in for every picker, the camera included. */
 export const browserPickers: Pickers = {
-  requestPermission(source) {
-    const isDenied = sessionStorage.getItem(DENIED_PERMISSION_KEY) === source;
-    return Promise.resolve(isDenied ? "denied" : "granted");
-  },
+  requestPermission: requestBrowserPermission,
+  requestMediaLocation: () => requestBrowserPermission("location"),
   takePhoto: async () => (await showFileDialog("image/jpeg", false))[0] ?? null,
   recoverPhoto: () => Promise.resolve(null),
   pickMedia: () => showFileDialog("image/*,video/*", true),

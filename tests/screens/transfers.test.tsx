@@ -41,12 +41,21 @@ async function launchWithEntry(name) {
 
 test("a refused permission shows the reason and a link to the settings", async () => {
   const { services } = await launchInPhotoShare({});
-  services.pickers.permission = "denied";
+  services.pickers.deniedPermission = "camera";
 
   await uploadThroughSheet(services, "拍照", [{ name: "shot.jpg" }]);
 
   expect(await screen.findByText(/未获得相机权限/)).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "前往设置" })).toBeOnTheScreen();
+});
+
+test("a photo from the file picker warns when Android would remove its location", async () => {
+  const { services } = await launchInPhotoShare({});
+  services.pickers.deniedPermission = "location";
+
+  await uploadThroughSheet(services, "选择文件", [{ name: "a.jpg" }]);
+
+  expect(await screen.findByText(/系统会去除照片的拍摄地点/)).toBeOnTheScreen();
 });
 
 test("one answer settles all conflicts", async () => {

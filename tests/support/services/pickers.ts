@@ -16,12 +16,14 @@ export function createTestPickers(cacheDirectory: string) {
   const pickFile = async () => (await pickFiles())[0] ?? null;
 
   const pickers = {
-    permission: "granted",
+    /** "camera", "gallery" or "location". */
+    deniedPermission: null,
     /** Sets what the next picker returns, as `{ name, content, mtimeMs }`. Later ones are dismissed. */
     setNextFiles(files) {
       nextFiles = [...files];
     },
-    requestPermission: async () => pickers.permission,
+    requestPermission: async (source) => pickers.deniedPermission !== source,
+    requestMediaLocation: async () => pickers.deniedPermission !== "location",
     takePhoto: pickFile,
     recoverPhoto: pickFile,
     pickMedia: pickFiles,

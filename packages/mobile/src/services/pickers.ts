@@ -6,12 +6,11 @@ export interface PickedFile {
   mtimeMs: number | null;
 }
 
-/** With `without_location`, Android removes the GPS tags from each photo that the app reads. */
-export type PickerPermission = "granted" | "without_location" | "denied";
-
 /** A picker that the user dismisses returns null or no files. */
 export interface Pickers {
-  requestPermission(source: "camera" | "gallery"): Promise<PickerPermission>;
+  requestPermission(source: "camera" | "gallery"): Promise<boolean>;
+  /** Without it, Android removes the GPS tags from each photo and video that the app reads. */
+  requestMediaLocation(): Promise<boolean>;
   takePhoto(): Promise<PickedFile | null>;
   /** Returns the photo, once, if Android ended the app while the camera was open. */
   recoverPhoto(): Promise<PickedFile | null>;

@@ -9,7 +9,7 @@ import { MessageStrip } from "../../components/ui/MessageStrip.tsx";
 import { Spinner } from "../../components/ui/Spinner.tsx";
 import { useNasSession } from "../../hooks/useNasSession.ts";
 import { getServices } from "../../services/services.ts";
-import { showErrorToast, showToast } from "../../stores/toast.ts";
+import { showErrorToast } from "../../stores/toast.ts";
 import type { UploadSource } from "./queue/transfer.ts";
 import { pickUploadFiles, queueUploads } from "./queueUploads.ts";
 
@@ -44,16 +44,13 @@ export function UploadOptions({ directoryPath, onPicked }: UploadOptionsProps): 
   const [deniedSource, setDeniedSource] = useState<GatedSource | null>(null);
 
   async function uploadFrom(source: UploadSource): Promise<void> {
-    const permission =
-      source === "files" ? "granted" : await getServices().pickers.requestPermission(source);
-    if (source !== "files" && permission === "denied") {
+    if (source !== "files" && !(await getServices().pickers.requestPermission(source))) {
       setDeniedSource(source);
       return;
     }
     const request = { scope, source, directoryPath };
     const files = await pickUploadFiles(request);
     if (files.length === 0) return;
-    if (permission === "without_location") showToast(t("transfers.permission.location"), "warning");
     onPicked();
     await queueUploads(request, files);
   }

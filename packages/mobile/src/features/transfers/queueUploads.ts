@@ -1,8 +1,12 @@
+import { getFileType } from "@homebay/shared";
 import { randomUUID } from "expo-crypto";
+import { i18n } from "../../locales/i18n.ts";
 import type { PickedFile } from "../../services/pickers.ts";
 import { getServices } from "../../services/services.ts";
 import { type AccountScope, readRecord, writeRecord } from "../../stores/storedRecord.ts";
+import { showToast } from "../../stores/toast.ts";
 import { addTransfers } from "./accountQueues.ts";
+import { TransferError } from "./queue/errors.ts";
 import { CAMERA_ID_PREFIX, createUpload, type UploadSource } from "./queue/transfer.ts";
 import { getCameraRecord } from "./records.ts";
 
@@ -22,10 +26,24 @@ async function takePhoto({ scope, directoryPath }: UploadRequest): Promise<Picke
   }
 }
 
-export function pickUploadFiles(request: UploadRequest): Promise<PickedFile[]> {
+async function pickExistingFiles(source: UploadSource): Promise<PickedFile[]> {
   const { pickers } = getServices();
+  try {
+    return await (source === "gallery" ? pickers.pickMedia() : pickers.pickFiles());
+  } catch (error) {
+    // iOS copies each file before it returns, and fails them all when one cannot be fetched.
+    throw new TransferError("pickerFailed", error);
+  }
+}
+
+export async function pickUploadFiles(request: UploadRequest): Promise<PickedFile[]> {
   if (request.source === "camera") return takePhoto(request);
-  return request.source === "gallery" ? pickers.pickMedia() : pickers.pickFiles();
+  const files = await pickExistingFiles(request.source);
+  const hasMedia = files.some(({ name }) => ["image", "video"].includes(getFileType(name)));
+  if (hasMedia && !(await getServices().pickers.requestMediaLocation())) {
+    showToast(i18n.t("transfers.permission.location"), "warning");
+  }
+  return files;
 }
 
 export function queueUploads(

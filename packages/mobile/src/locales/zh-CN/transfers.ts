@@ -74,6 +74,7 @@ export const transfers = {
   notification: { channelName: "文件传输", title: "正在传输文件", text: "点按返回家仓" },
   errors: {
     queueFull: "传输列表最多容纳 {{limit}} 项，请分批添加，或先清除未完成的任务",
+    pickerFailed: "无法读取所选的文件，请确认它们已从云端下载，且手机有足够的空间",
     sourceUnreadable: "无法读取手机上的文件，请重新选择",
     phoneFull: "手机存储空间不足，请清理后重试",
     downloadFailed: "连接中断，请重试；若仍失败，请确认此账号有下载权限",

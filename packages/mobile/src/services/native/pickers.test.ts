@@ -1,19 +1,43 @@
 import { getDocumentAsync } from "expo-document-picker";
 import * as ImagePicker from "expo-image-picker";
+import { Asset } from "expo-media-library";
 import { PermissionsAndroid, Platform } from "react-native";
 import { nativePickers } from "./pickers.ts";
 
 jest.mock("react-native", () => ({ Platform: {}, PermissionsAndroid: { request: jest.fn() } }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
-jest.mock("expo-file-system", () => ({ Paths: { basename: (uri) => uri.split("/").at(-1) } }));
+jest.mock("expo-file-system", () => ({
+  Paths: { basename: (uri) => uri.split("/").at(-1) },
+  File: jest.fn((uri) => ({
+    uri,
+    bytes: async () => mockContentByUri.get(uri),
+    write: (content) => mockContentByUri.set(uri, content),
+    delete: () => mockContentByUri.delete(uri),
+  })),
+}));
+jest.mock("expo-media-library", () => ({ Asset: jest.fn() }));
 jest.mock("expo-image-picker", () => ({
   UIImagePickerPreferredAssetRepresentationMode: { Current: "current" },
   getPendingResultAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: async () => ({ granted: true }),
 }));
 
+const EMPTY_JPEG = "\xff\xd8\xff\xd9";
 const DISMISSED = { canceled: true, assets: null };
+const mockContentByUri = new Map();
+
+/** Returns the content of the picked file, after the camera has written `content`. */
+async function takePhotoOf(content) {
+  const uri = "file:///shot.jpg";
+  mockContentByUri.set(uri, Buffer.from(content, "latin1"));
+  ImagePicker.launchCameraAsync.mockImplementation(async ({ exif }) => ({
+    assets: [{ uri, exif: exif ? { DateTimeOriginal: "2026:02:17 09:30:00" } : null }],
+  }));
+  const photo = await nativePickers.takePhoto();
+  return Buffer.from(mockContentByUri.get(photo.uri)).toString("latin1");
+}
 
 describe("on iOS", () => {
   beforeEach(() => void Object.assign(Platform, { OS: "ios" }));
@@ -36,6 +60,23 @@ describe("on iOS", () => {
     const files = await nativePickers.pickMedia();
 
     expect(files.map(({ name }) => name)).toEqual(["IMG_7.HEIC", "IMG_7.MOV"]);
+  });
+
+  test("an edited video keeps the name of its original", async () => {
+    const assets = [{ uri: "file:///1.mov", fileName: "FullSizeRender.mov", assetId: "A/L0/001" }];
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets });
+    const nameById = { "ph://A/L0/001": "IMG_8.MP4" };
+    Asset.mockImplementation((id) => ({ getFilename: async () => nameById[id] }));
+
+    expect(await nativePickers.pickMedia()).toMatchObject([{ name: "IMG_8.mov" }]);
+  });
+
+  test("a camera photo gets its capture time", async () => {
+    expect(await takePhotoOf(EMPTY_JPEG)).toContain("2026:02:17 09:30:00");
+  });
+
+  test("a camera photo is kept when its tags cannot be written", async () => {
+    expect(await takePhotoOf("not a JPEG")).toBe("not a JPEG");
   });
 });
 
@@ -61,17 +102,21 @@ describe("on Android", () => {
     ]);
   });
 
-  test("the gallery still opens without the media location permission", async () => {
+  test("a refused media location permission is reported", async () => {
     PermissionsAndroid.request.mockResolvedValue("never_ask_again");
 
-    expect(await nativePickers.requestPermission("gallery")).toBe("without_location");
+    expect(await nativePickers.requestMediaLocation()).toBe(false);
+  });
+
+  test("a camera photo keeps the bytes that the camera app wrote", async () => {
+    expect(await takePhotoOf(EMPTY_JPEG)).toBe(EMPTY_JPEG);
   });
 
   test("the camera of Android 9 also needs the storage permission", async () => {
     Object.assign(Platform, { Version: 28 });
     PermissionsAndroid.request.mockResolvedValue("denied");
 
-    expect(await nativePickers.requestPermission("camera")).toBe("denied");
+    expect(await nativePickers.requestPermission("camera")).toBe(false);
   });
 
   test("a pending error is not a photo", async () => {

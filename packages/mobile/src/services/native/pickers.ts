@@ -1,12 +1,17 @@
+import { splitFileName } from "@homebay/shared";
 import { type DocumentPickerOptions, getDocumentAsync } from "expo-document-picker";
-import { Paths } from "expo-file-system";
+import { File, Paths } from "expo-file-system";
 import * as ImagePicker from "expo-image-picker";
+import { Asset } from "expo-media-library";
 import { PermissionsAndroid, Platform } from "react-native";
-import type { PickedFile, PickerPermission, Pickers } from "../pickers.ts";
+import type { PickedFile, Pickers } from "../pickers.ts";
+import { replaceJpegExif } from "./jpegExif.ts";
 
 const ANDROID_10_API_LEVEL = 29;
 /** Any lower value re-encodes the image. */
 const ORIGINAL_QUALITY = 1;
+/** iOS names the edited version of every asset this way, such as a trimmed video. */
+const EDITED_ASSET_STEM = "FullSizeRender";
 
 async function hasCameraPermission(): Promise<boolean> {
   if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return false;
@@ -16,27 +21,47 @@ async function hasCameraPermission(): Promise<boolean> {
   return status === "granted";
 }
 
-async function requestPermission(source: "camera" | "gallery"): Promise<PickerPermission> {
-  if (source === "camera") return (await hasCameraPermission()) ? "granted" : "denied";
-  if (Platform.OS !== "android") {
-    return (await ImagePicker.requestMediaLibraryPermissionsAsync()).granted ? "granted" : "denied";
-  }
-  if (Platform.Version < ANDROID_10_API_LEVEL) return "granted";
+async function requestPermission(source: "camera" | "gallery"): Promise<boolean> {
+  if (source === "camera") return hasCameraPermission();
+  if (Platform.OS === "android") return true;
+  return (await ImagePicker.requestMediaLibraryPermissionsAsync()).granted;
+}
+
+async function requestMediaLocation(): Promise<boolean> {
+  if (Platform.OS !== "android" || Platform.Version < ANDROID_10_API_LEVEL) return true;
   const status = await PermissionsAndroid.request("android.permission.ACCESS_MEDIA_LOCATION");
-  return status === "granted" ? "granted" : "without_location";
+  return status === "granted";
 }
 
 function toPickedFile({ uri, fileName, fileSize }: ImagePicker.ImagePickerAsset): PickedFile {
   return { uri, name: fileName ?? Paths.basename(uri), sizeBytes: fileSize ?? null, mtimeMs: null };
 }
 
-function getPhoto({ assets }: ImagePicker.ImagePickerResult): PickedFile | null {
-  return assets?.[0] ? { ...toPickedFile(assets[0]), mtimeMs: Date.now() } : null;
+/** Returns the URI of a new file, and deletes the photo at `uri` once that file is complete. */
+async function addExif(uri: string, exif: Record<string, unknown>): Promise<string> {
+  const photo = new File(uri);
+  const taggedPhoto = new File(`${uri}.exif.jpg`);
+  taggedPhoto.write(replaceJpegExif(await photo.bytes(), exif));
+  photo.delete();
+  return taggedPhoto.uri;
+}
+
+async function getPhoto({ assets }: ImagePicker.ImagePickerResult): Promise<PickedFile | null> {
+  const asset = assets?.[0];
+  if (!asset) return null;
+  // The photo is the only copy, so it is kept without its tags when they cannot be written.
+  const uri = asset.exif ? await addExif(asset.uri, asset.exif).catch(() => asset.uri) : asset.uri;
+  return { ...toPickedFile(asset), uri, mtimeMs: Date.now() };
 }
 
 async function takePhoto(): Promise<PickedFile | null> {
   return getPhoto(
-    await ImagePicker.launchCameraAsync({ mediaTypes: "images", quality: ORIGINAL_QUALITY }),
+    await ImagePicker.launchCameraAsync({
+      mediaTypes: "images",
+      quality: ORIGINAL_QUALITY,
+      // On iOS the library encodes an upright bitmap, and can return its tags only beside the file.
+      exif: Platform.OS === "ios",
+    }),
   );
 }
 
@@ -57,6 +82,18 @@ async function pickDocuments(options: DocumentPickerOptions): Promise<PickedFile
   }));
 }
 
+/** Different videos under one name would pass for duplicates, and be skipped or overwritten. */
+async function toGalleryFile(asset: ImagePicker.ImagePickerAsset): Promise<PickedFile> {
+  const file = toPickedFile(asset);
+  const { stem, extension } = splitFileName(file.name);
+  if (stem !== EDITED_ASSET_STEM || !asset.assetId) return file;
+  // With limited access to the gallery, the app may be unable to look the asset up.
+  const originalName = await new Asset(`ph://${asset.assetId}`)
+    .getFilename()
+    .catch(() => file.name);
+  return { ...file, name: splitFileName(originalName).stem + extension };
+}
+
 async function pickMedia(): Promise<PickedFile[]> {
   // Android's photo picker replaces each name with a number and removes the GPS tags.
   if (Platform.OS === "android") {
@@ -70,13 +107,15 @@ async function pickMedia(): Promise<PickedFile[]> {
       ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Current,
     shouldDownloadFromNetwork: true,
   });
-  return (assets ?? [])
-    .flatMap((asset) => (asset.pairedVideoAsset ? [asset, asset.pairedVideoAsset] : [asset]))
-    .map(toPickedFile);
+  const resources = (assets ?? []).flatMap((asset) =>
+    asset.pairedVideoAsset ? [asset, asset.pairedVideoAsset] : [asset],
+  );
+  return Promise.all(resources.map(toGalleryFile));
 }
 
 export const nativePickers: Pickers = {
   requestPermission,
+  requestMediaLocation,
   takePhoto,
   recoverPhoto,
   pickMedia,
