@@ -67,6 +67,13 @@ async function saveToGallery(fileUri: string): Promise<void> {
   await Asset.create(fileUri);
 }
 
+async function shareFile(fileUri: string): Promise<void> {
+  if (Platform.OS !== "android") return shareAsync(fileUri);
+  // The library's own guess fails for a name with `#`. The file's content provider knows the type.
+  const mimeType = new File(new File(fileUri).contentUri).type;
+  await shareAsync(fileUri, { mimeType });
+}
+
 async function openFile(fileUri: string): Promise<void> {
   // The share sheet lists viewers on iOS only.
   if (Platform.OS !== "android") return shareAsync(fileUri);
@@ -83,6 +90,6 @@ export const nativeFileDestinations: FileDestinations = {
   moveToDirectory,
   requestGalleryPermission,
   saveToGallery,
-  shareFile: (fileUri) => shareAsync(fileUri),
+  shareFile,
   openFile,
 };

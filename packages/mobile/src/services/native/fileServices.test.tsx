@@ -3,6 +3,7 @@ import { focusManager } from "@tanstack/react-query";
 import { File, Paths } from "expo-file-system";
 import { startActivityAsync } from "expo-intent-launcher";
 import { requestPermissionsAsync } from "expo-media-library";
+import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 import { excludeFromBackup } from "../../../modules/nas-proxy/index.ts";
 import { nativeFileDestinations } from "./fileDestinations.ts";
@@ -12,10 +13,10 @@ import { nativeLocalFiles } from "./localFiles.ts";
 jest.mock("../../../modules/nas-proxy/index.ts", () => ({ excludeFromBackup: jest.fn() }));
 jest.mock("expo-intent-launcher", () => ({ startActivityAsync: jest.fn() }));
 jest.mock("expo-media-library", () => ({ requestPermissionsAsync: jest.fn() }));
-jest.mock("expo-sharing", () => ({}));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 // The library's JavaScript runs as it does on a phone, over its own in-memory native mock.
-const { FileSystemDownloadTask, FileSystemUploadTask } = jest.requireActual(
+const { FileSystemDownloadTask, FileSystemFile, FileSystemUploadTask } = jest.requireActual(
   path.join(require.resolve("expo-file-system/package.json"), "../mocks/FileSystem.ts"),
 );
 
@@ -171,6 +172,16 @@ describe("nativeFileDestinations", () => {
     requestPermissionsAsync.mockImplementation(async (isWriteOnly) => ({ granted: isWriteOnly }));
 
     expect(await nativeFileDestinations.requestGalleryPermission()).toBe(true);
+  });
+
+  test("shares a file on Android with its provider's MIME type", async () => {
+    jest.replaceProperty(Platform, "OS", "android");
+    const { uri: contentUri } = Paths.cache.createFile("provided", "image/jpeg");
+    jest.spyOn(FileSystemFile.prototype, "contentUri", "get").mockReturnValue(contentUri);
+
+    await nativeFileDestinations.shareFile(nativeLocalFiles.getCacheUri("a #1.jpg"));
+
+    expect(shareAsync.mock.lastCall[1]).toEqual({ mimeType: "image/jpeg" });
   });
 
   test("opens a file on Android with a view intent that grants read access", async () => {

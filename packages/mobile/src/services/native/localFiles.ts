@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { getFreeDiskStorageAsync } from "expo-file-system/legacy";
 import { excludeFromBackup } from "../../../modules/nas-proxy/index.ts";
 import { isForeignDocument, type LocalFiles } from "../localFiles.ts";
 
@@ -76,7 +77,8 @@ function getSize(file: File): number | null {
 export const nativeLocalFiles: LocalFiles = {
   getStorageUri,
   getCacheUri: (...names) => joinUri(Paths.cache, names),
-  getFreeBytes: () => runAsync(() => Paths.availableDiskSpace),
+  // `Paths.availableDiskSpace` omits what iOS frees on demand, which can be most of the space.
+  getFreeBytes: getFreeDiskStorageAsync,
   getSize: (uri) => runAsync(() => getSize(new File(uri))),
   listNames: (directoryUri) => runAsync(() => listNames(directoryUri)),
   readBytes: (uri, maxBytes, offset = 0) => runAsync(() => readBytes(uri, maxBytes, offset)),
