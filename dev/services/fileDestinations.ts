@@ -2,6 +2,8 @@ import type { FileDestinations } from "@homebay/mobile/src/services/fileDestinat
 import { browserLocalFiles, readBlob } from "./localFiles.ts";
 import { requestBrowserPermission } from "./permissions.ts";
 
+const DIRECTORY_URI = browserLocalFiles.getCacheUri("downloads");
+
 function getFileName(uri: string): string {
   return decodeURIComponent(uri.slice(uri.lastIndexOf("/") + 1));
 }
@@ -14,10 +16,16 @@ async function startBrowserDownload(fileUri: string): Promise<void> {
   URL.revokeObjectURL(link.href);
 }
 
+/** `sessionStorage.pickedDirectory = "Download"` previews Android, where the user picks one. */
+function getPickedDirectory(): { uri: string; name: string } | null {
+  const name = sessionStorage.getItem("pickedDirectory");
+  return name === null ? null : { uri: DIRECTORY_URI, name };
+}
+
 /** Every destination is the browser's download directory, which numbers a repeated name itself. */
 export const browserFileDestinations: FileDestinations = {
-  getDefaultDirectory: () => browserLocalFiles.getCacheUri("downloads"),
-  pickDirectory: () => Promise.resolve(null),
+  getDefaultDirectory: () => (getPickedDirectory() ? null : DIRECTORY_URI),
+  pickDirectory: () => Promise.resolve(getPickedDirectory()),
   isDirectoryAvailable: () => true,
   async moveToDirectory(fileUri, directoryUri) {
     const savedUri = `${directoryUri}/${encodeURIComponent(getFileName(fileUri))}`;

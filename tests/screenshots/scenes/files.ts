@@ -100,6 +100,8 @@ async function captureOperations({ openPhone, saveScreenshots }: SceneContext) {
   await saveScreenshots(page, "files-conflicts");
   await clickButton(page, "跳过");
   await waitForText(page, "50%");
+  // The move that fails leaves part of its directory behind.
+  writeNasFiles(simulator, { "/documents/扫描件/合同/": "" });
   await saveScreenshots(page, "files-progress");
   await waitForText(page, "操作未全部完成");
   await saveScreenshots(page, "files-report");

@@ -11,6 +11,7 @@ import type { SceneContext } from "../scene.ts";
 
 const MEGABYTE = 1024 ** 2;
 const LONG_NAME = "2026 年春节全家在外婆家门口拍的合影（修图后的最终版本）.jpg";
+const DIRECTORY_NAME = "Download/家里的 NAS/2026 年下载的照片和资料";
 const ARCHIVE_NAME = "装修资料.zip";
 
 async function uploadFiles(page, label, sizesByName) {
@@ -69,7 +70,11 @@ async function captureDownloads(page, saveScreenshots) {
   await page.getByRole("button", { name: /^IMG_2041/ }).click({ delay: 800 });
   await clickButton(page, "下载");
   await saveScreenshots(page, "transfers-destination");
-  await clickButton(page, "关闭");
+  await page.evaluate(() => sessionStorage.setItem("deniedPermission", "gallery"));
+  await clickButton(page, "保存到相册");
+  await waitForText(page, "无法保存到相册");
+  await saveScreenshots(page, "transfers-gallery-refused");
+  await clickButton(page, "取消");
   await clickButton(page, "退出选择");
 
   await clickButton(page, new RegExp(`^${ARCHIVE_NAME}`));
@@ -77,6 +82,7 @@ async function captureDownloads(page, saveScreenshots) {
   await waitForText(page, "12.0 MB / 20.0 MB");
   await saveScreenshots(page, "transfers-open-with");
   await clickButton(page, "取消");
+  await page.evaluate((name) => sessionStorage.setItem("pickedDirectory", name), DIRECTORY_NAME);
   await clickButton(page, "下载");
   await clickButton(page, "返回");
 }

@@ -12,7 +12,8 @@ function ActivityNotice(): ReactNode {
   if (useIsOffline()) {
     return <MessageStrip isBanner tone="warning" message={t("transfers.list.offline")} />;
   }
-  if (Platform.OS !== "ios") return null;
+  // Only Android continues in the background.
+  if (Platform.OS === "android") return null;
   return <MessageStrip isBanner tone="info" message={t("transfers.list.keepOpen")} />;
 }
 
