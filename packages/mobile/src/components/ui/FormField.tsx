@@ -59,7 +59,7 @@ export function FormField<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur: markTouched } = field;
   const [isFocused, setIsFocused] = useState(false);
-  const placeholderColor = useThemeColor("field-border");
+  const placeholderColor = useThemeColor("content-secondary");
   const Input = use(IsInSheetContext) ? SheetInput : TextInput;
   const errorMessage = fieldState.error?.message;
   const classes = getFieldClasses({

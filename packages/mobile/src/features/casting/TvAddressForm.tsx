@@ -51,7 +51,7 @@ export function TvAddressForm({ onDone }: { onDone: () => void }): ReactNode {
         name="address"
         label={t("casting.address.label")}
         hint={t("casting.address.hint")}
-        placeholder="192.168.1.20"
+        placeholder={t("casting.address.placeholder")}
         keyboardType={KEYBOARD_TYPE}
         isMono
         autoFocus

@@ -11,6 +11,7 @@ export const casting = {
   airPlayHint: "点按右侧图标，选择 Apple TV 等设备",
   addByAddress: "通过 IP 地址添加电视",
   address: {
+    placeholder: "如 192.168.1.30",
     label: "电视的 IP 地址",
     hint: "可在电视的“设置”中的网络信息里找到",
     submit: "查找电视",
