@@ -88,6 +88,10 @@ export class FakePlan {
   }
 
   undo(): void {
+    for (const step of this.steps.filter(({ state }) => state === "failed")) {
+      step.state = "pending";
+      step.error = null;
+    }
     for (const step of this.steps.filter(({ state }) => state === "done")) {
       step.error = this.takeError("undo", step);
       if (!step.error) step.state = "undone";

@@ -1,7 +1,7 @@
 import { rmSync, symlinkSync } from "node:fs";
 import { createFailure, createSuccess } from "@homebay/dev/simulator/index.ts";
 import { range } from "es-toolkit";
-import { advanceClock, MOVE_START, RENAME, setUpCompanion } from "./support/fixture.ts";
+import { advanceClock, GET_INFO, MOVE_START, RENAME, setUpCompanion } from "./support/fixture.ts";
 import { readFiles, setMtime } from "./support/nasFiles.ts";
 
 const ORIGINAL_FILES = { "/photo/a.jpg": "a", "/photo/b.jpg": "b", "/photo/c.jpg": "c" };
@@ -110,6 +110,10 @@ test("invariant 10: a target that became a symlink after the preview fails its s
   const id = await draftMoves();
   fixture.writeFiles(["/photo/#recycle/"]);
   symlinkSync("#recycle", fixture.simulator.getLocalPath("/photo/x"));
+  // The simulator denies a symlink, but DSM may report it as missing.
+  fixture.editResponses(GET_INFO, ({ files }) => {
+    for (const entry of files) entry.code &&= 408;
+  });
 
   expect(getStepOutcomes(await fixture.admin.runPlan(id))[0]).toBe("invalid_path");
   expect(readFiles(fixture.simulator)).toEqual(ORIGINAL_FILES);
@@ -177,6 +181,16 @@ test("a run resumes at the failed step", async () => {
   fixture.removeOverrides();
 
   expect(getStepOutcomes(await fixture.admin.runPlan(id))).toEqual(["done", "done", "done"]);
+});
+
+test("an undo clears the failure of a step that never moved its file", async () => {
+  const id = await draftMoves();
+  fixture.writeFiles(["/photo/x/y/b.jpg"]);
+  await fixture.admin.runPlan(id);
+
+  const plan = await fixture.admin.undoPlan(id);
+
+  expect(getStepOutcomes(plan)).toEqual(["undone", "pending", "pending"]);
 });
 
 test("a cancel stops the run after the current step", async () => {

@@ -1,8 +1,8 @@
 import { createFailure } from "@homebay/dev/simulator/index.ts";
-import { range } from "es-toolkit";
+import { omit, pick, range } from "es-toolkit";
 import { GET_INFO, LIST_SHARES, setUpCompanion } from "./support/fixture.ts";
-import { createInspectionCalls, getReceivedText } from "./support/modelScripts.ts";
-import { readSample } from "./support/nasFiles.ts";
+import { createInspectionCalls, createPlanCalls, getReceivedText } from "./support/modelScripts.ts";
+import { readFiles, readSample } from "./support/nasFiles.ts";
 
 const fixture = setUpCompanion();
 
@@ -103,6 +103,46 @@ test("invariant 2: a hidden directory answers like a missing one", async () => {
   const whenHidden = await fixture.runTools(calls, { client: fixture.member });
 
   expect(whenHidden.toolResults).toEqual(whenMissing.toolResults);
+});
+
+describe("invariant 2: a plan into a hidden directory", () => {
+  beforeEach(() => fixture.writeFiles(["/photo/1.jpg"]));
+
+  function writeHiddenDirectory() {
+    fixture.writeFiles(["/photo/a/1.jpg", "/photo/a/directory/1.jpg", "/photo/a/file"]);
+    fixture.hideFromMember("/photo/a");
+  }
+
+  async function getPreview(rule) {
+    const answer = await fixture.runTools(createPlanCalls(rule), { client: fixture.member });
+    const plan = await fixture.member.get(`/plans/${answer.resultRef.ids[0]}`);
+    return [
+      omit(answer.toolResults[1], ["plan_id"]),
+      pick(plan, ["steps", "directoriesToCreate", "directoryToCreateCount", "warnings"]),
+    ];
+  }
+
+  test.each(["a", "a/directory", "a/file"])(
+    "is drafted as if %s were missing",
+    async (directory) => {
+      const whenMissing = await getPreview({ directory_template: directory });
+      writeHiddenDirectory();
+
+      expect(await getPreview({ directory_template: directory })).toEqual(whenMissing);
+    },
+  );
+
+  test("moves nothing", async () => {
+    writeHiddenDirectory();
+    const originalFiles = readFiles(fixture.simulator);
+    const client = fixture.member;
+    const { id } = await fixture.draftPlan({ directory_template: "a/new" }, { client });
+
+    const { steps } = await client.runPlan(id);
+
+    expect(steps.items).toMatchObject([{ state: "failed", error: "permission_denied" }]);
+    expect(readFiles(fixture.simulator)).toEqual(originalFiles);
+  });
 });
 
 test("invariant 3: one indexed file has each account's own path", async () => {

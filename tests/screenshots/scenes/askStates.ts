@@ -85,7 +85,7 @@ async function captureLargePlan(page, saveState, { state }) {
   await waitForText(page, "原位置已有同名文件，已跳过");
   await saveState("plan-skipped");
   await clickButton(page, "返回");
-  await waitForText(page, "另有 2 步");
+  await waitForText(page, "另有 1 步");
   await saveState("plans");
   await clickButton(page, "返回");
 }

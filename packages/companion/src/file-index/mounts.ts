@@ -51,19 +51,19 @@ export class Mounts {
    * True when `path` is in a mounted share, leads through no symlink and not through the data
    * directory, and is either absent or of the given kind.
    */
-  async isSafePath(path: string, kind: "file" | "directory"): Promise<boolean> {
+  async isSafePath(path: string, kind: "file" | "directory" | "either"): Promise<boolean> {
     const sharePath = joinPath("/", ...splitPath(path).slice(0, 2));
     for (const chainPath of listPathChain(sharePath, path)) {
       try {
         const stats = await lstat(this.getLocalPath(chainPath));
-        const mustBeFile = kind === "file" && chainPath === path;
-        if (!(mustBeFile ? stats.isFile() : this.isEnterableDirectory(stats))) return false;
+        if (chainPath === path && stats.isFile()) return kind !== "directory";
+        if (!this.isEnterableDirectory(stats)) return false;
       } catch (error) {
         if (!isSystemError(error)) throw error;
         return error.code === "ENOENT" && chainPath !== sharePath;
       }
     }
-    return true;
+    return kind !== "file";
   }
 
   /** Returns no names for a directory that does not exist. */

@@ -3,7 +3,10 @@ import { sql } from "kysely";
 import type { StateDatabase, StateTables } from "./stateDatabase.ts";
 
 export type StepRow = StateTables["planSteps"];
-export type NewStep = Pick<StepRow, "op" | "fromPath" | "toPath" | "size" | "mtime">;
+export type NewStep = Pick<
+  StepRow,
+  "op" | "fromPath" | "toPath" | "size" | "mtime" | "retainedPath" | "retainedMtime"
+>;
 export type StepKey = Pick<StepRow, "planId" | "stepIndex">;
 
 export interface StepTotals extends StepCounts {
@@ -14,6 +17,11 @@ export interface StepTotals extends StepCounts {
 
 /** The column that holds where an activity takes a step's file. */
 export const DESTINATION_COLUMNS = { run: "toPath", undo: "fromPath" } as const;
+
+const CLEARED_ERROR = {
+  state: sql<StepRow["state"]>`iif(state = 'done', state, 'pending')`,
+  error: null,
+};
 
 export function getStepTotals(state: StateDatabase, planId: string): Promise<StepTotals> {
   return state
@@ -88,7 +96,7 @@ export async function clearStepError(
 ): Promise<void> {
   await state
     .updateTable("planSteps")
-    .set({ state: sql`iif(state = 'done', state, 'pending')`, error: null })
+    .set(CLEARED_ERROR)
     .where((where) => where.and({ planId, stepIndex }))
     .execute();
 }
@@ -102,13 +110,20 @@ export async function hasUnknownOutcome(state: StateDatabase, planId: string): P
   return step !== undefined;
 }
 
-/** A new run accepts the steps that an earlier undo skipped. */
-export async function clearSkippedSteps(state: StateDatabase, planId: string): Promise<void> {
+/**
+ * Clears the errors of the steps that `activity` has nothing to do for: for a run those that an
+ * undo skipped, and for an undo the one that failed without moving its file.
+ */
+export async function clearObsoleteErrors(
+  state: StateDatabase,
+  planId: string,
+  activity: PlanActivity,
+): Promise<void> {
   await state
     .updateTable("planSteps")
-    .set({ error: null })
+    .set(CLEARED_ERROR)
     .where("planId", "=", planId)
     .where("error", "!=", "outcome_unknown")
-    .whereRef("currentPath", "=", "toPath")
+    .whereRef("currentPath", "=", DESTINATION_COLUMNS[activity])
     .execute();
 }

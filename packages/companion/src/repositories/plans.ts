@@ -19,7 +19,6 @@ export interface NewPlan {
   account: string;
   title: string;
   titlePaths: string[];
-  movesDuplicates: boolean;
   steps: NewStep[];
   directoriesToCreate: string[];
   warnings: PlanWarning[];
@@ -50,7 +49,6 @@ export function insertPlan(state: StateDatabase, plan: NewPlan): Promise<string>
         account: plan.account,
         title: plan.title,
         titlePaths: JSON.stringify(plan.titlePaths),
-        movesDuplicates: plan.movesDuplicates ? 1 : 0,
         state: "draft",
         warnings: JSON.stringify(plan.warnings),
         createdAt: now,
@@ -119,11 +117,10 @@ export function parseTitlePaths(plan: PlanRow): string[] {
 
 /** Returns the paths to which any account's plans have moved redundant copies. */
 export async function listMovedDuplicatePaths(state: StateDatabase): Promise<string[]> {
-  const planIds = state.selectFrom("plans").select("id").where("movesDuplicates", "=", 1);
   const rows = await state
     .selectFrom("planSteps")
     .select("currentPath")
-    .where("planId", "in", planIds)
+    .where("retainedPath", "is not", null)
     .whereRef("currentPath", "!=", "fromPath")
     .execute();
   return rows.map((row) => row.currentPath);

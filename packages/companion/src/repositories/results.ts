@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { SizeGroup, SizeResultPage } from "@homebay/shared/companion";
 import { sql } from "kysely";
+import type { IndexedFile } from "./files.ts";
 import type { DateRange, FileFilter, FileOrder } from "./fileSearch.ts";
 import type { StateDatabase, StateTables } from "./stateDatabase.ts";
 
@@ -19,6 +20,12 @@ export interface Inspection {
   unreadablePaths: string[];
 }
 
+/** A redundant copy and the identical file that stays, as they were when compared. */
+export interface DuplicatePair {
+  copy: IndexedFile;
+  retained: IndexedFile;
+}
+
 export interface FileResultContent {
   kind: "files" | "photos";
   paths: string[];
@@ -28,8 +35,8 @@ export interface FileResultContent {
   /** Set when `paths` holds only the first matches: it yields the others. */
   truncatedQuery?: FileQuery;
   inspection?: Inspection;
-  /** Set by `find_duplicates`: for each redundant copy, the path of the identical file that stays. */
-  retainedPathsByCopy?: Record<string, string>;
+  /** Set when the files come from `find_duplicates`. */
+  duplicatePairs?: DuplicatePair[];
 }
 
 export interface SizeResultContent {

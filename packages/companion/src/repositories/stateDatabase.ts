@@ -42,8 +42,6 @@ export interface StateTables {
     title: string;
     /** JSON of the paths whose names occur in the title. */
     titlePaths: string;
-    /** 1 when a rule takes its files from `find_duplicates`. */
-    movesDuplicates: 0 | 1;
     state: PlanState;
     lastActivity: PlanActivity | null;
     stopReason: PlanStopReason | null;
@@ -61,6 +59,9 @@ export interface StateTables {
     size: number;
     /** Epoch seconds, as seen after the last operation: a move between volumes may change it. */
     mtime: number;
+    /** Set for a redundant copy: the identical file that stays, as it was when compared. */
+    retainedPath: string | null;
+    retainedMtime: number | null;
     /** Where the last committed operation left the file. */
     currentPath: string;
     state: PlanStep["state"];

@@ -28,6 +28,7 @@ export const STATE_MIGRATIONS: Migrations = {
       id TEXT NOT NULL UNIQUE,
       account TEXT NOT NULL,
       title TEXT NOT NULL,
+      titlePaths TEXT NOT NULL,
       state TEXT NOT NULL,
       lastActivity TEXT,
       stopReason TEXT,
@@ -43,13 +44,16 @@ export const STATE_MIGRATIONS: Migrations = {
       toPath TEXT NOT NULL,
       size INTEGER NOT NULL,
       mtime INTEGER NOT NULL,
+      retainedPath TEXT,
+      retainedMtime INTEGER,
       currentPath TEXT NOT NULL,
       state TEXT NOT NULL,
       error TEXT,
       PRIMARY KEY (planId, stepIndex)
     )`,
     `CREATE TRIGGER planStepsAreImmutable
-      BEFORE UPDATE OF planId, stepIndex, op, fromPath, toPath, size ON planSteps
+      BEFORE UPDATE OF planId, stepIndex, op, fromPath, toPath, size, retainedPath, retainedMtime
+      ON planSteps
       BEGIN SELECT RAISE(ABORT, 'Plan steps are immutable'); END`,
     `CREATE TABLE planOperations (
       id INTEGER PRIMARY KEY,
@@ -80,9 +84,5 @@ export const STATE_MIGRATIONS: Migrations = {
       createdAt INTEGER NOT NULL
     )`,
     "CREATE INDEX transferLogByTime ON transferLog (createdAt)",
-  ],
-  "002-plan-origin": [
-    "ALTER TABLE plans ADD COLUMN titlePaths TEXT NOT NULL DEFAULT '[]'",
-    "ALTER TABLE plans ADD COLUMN movesDuplicates INTEGER NOT NULL DEFAULT 0",
   ],
 };

@@ -1,10 +1,11 @@
-import { chunk, groupBy, sortBy } from "es-toolkit";
+import { chunk, groupBy, isEqual, sortBy } from "es-toolkit";
 import { ignoreUnreadableFile } from "../errors.ts";
 import type { FileHasher, HashName } from "../file-index/fileHasher.ts";
 import type { Mounts } from "../file-index/mounts.ts";
 import { getFilesByIds, type IndexedFile } from "../repositories/files.ts";
 import { findEqualSizeGroups } from "../repositories/fileSearch.ts";
 import { listMovedDuplicatePaths } from "../repositories/plans.ts";
+import type { DuplicatePair } from "../repositories/results.ts";
 import type { AskContext } from "./context.ts";
 import { findSidecars } from "./sidecars.ts";
 import { startDiskWorkTimer, waitWithTimeout } from "./timeouts.ts";
@@ -96,19 +97,19 @@ export async function findDuplicateGroups(
 }
 
 /**
- * Retains one file of each group, and returns its path by the path of each other copy. Users delete
- * what a plan gathers. So a copy that an earlier plan gathered is the last choice to retain, and a
- * copy with a sidecar that exists nowhere else, which a plan would take along, is never redundant.
+ * Retains one file of each group, and pairs it with each other copy. Users delete what a plan
+ * gathers. So a copy that an earlier plan gathered is the last choice to retain, and a copy with a
+ * sidecar that exists nowhere else, which a plan would take along, is never redundant.
  */
-export async function selectRetainedPaths(
+export async function selectDuplicatePairs(
   context: AskContext,
   groups: IndexedFile[][],
   rule: RetentionRule,
-): Promise<Record<string, string>> {
+): Promise<DuplicatePair[]> {
   const movedPaths = new Set(await listMovedDuplicatePaths(context.state));
   const sidecarsByPath = await findSidecars(context, groups.flat());
   const getSidecars = (path: string): IndexedFile[] => sidecarsByPath.get(path) ?? [];
-  const entries = groups.flatMap((group) => {
+  const pairs = groups.flatMap((group) => {
     const [retained, ...copies] = sortBy(group, [
       ({ path }) => movedPaths.has(path),
       ({ path }) => -getSidecars(path).length,
@@ -116,10 +117,25 @@ export async function selectRetainedPaths(
       ({ path }) => path.length,
       "path",
     ]);
-    return retained ? copies.map((copy) => [copy.path, retained.path] as const) : [];
+    return retained ? copies.map((copy) => ({ copy, retained })) : [];
   });
-  const copyPaths = new Set(entries.map(([copyPath]) => copyPath));
-  return Object.fromEntries(
-    entries.filter(([copyPath]) => getSidecars(copyPath).every(({ path }) => copyPaths.has(path))),
+  const copyPaths = new Set(pairs.map(({ copy }) => copy.path));
+  return pairs.filter(({ copy }) =>
+    getSidecars(copy.path).every(({ path }) => copyPaths.has(path)),
+  );
+}
+
+/** Returns the retained file by the path of each copy, for the pairs that have not changed. */
+export async function findRetainedFiles(
+  { visibility }: AskContext,
+  pairs: DuplicatePair[],
+): Promise<Map<string, IndexedFile>> {
+  const files = await visibility.filterFiles(pairs.flatMap((pair) => [pair.copy, pair.retained]));
+  const filesByPath = new Map(files.map((file) => [file.path, file]));
+  const isUnchanged = (file: IndexedFile): boolean => isEqual(file, filesByPath.get(file.path));
+  return new Map(
+    pairs
+      .filter(({ copy, retained }) => isUnchanged(copy) && isUnchanged(retained))
+      .map(({ copy, retained }) => [copy.path, retained]),
   );
 }

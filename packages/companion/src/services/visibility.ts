@@ -86,8 +86,8 @@ export class Visibility {
   getPermissions(path: string): string | undefined {
     return this.shares
       .listPathChain(path)
-      .map((chainPath) => this.entryVerdicts.get(chainPath))
-      .findLast((verdict) => verdict?.status === "visible")?.permissions;
+      .map((chainPath) => this.getVerdict(chainPath))
+      .findLast((verdict) => verdict.status === "visible")?.permissions;
   }
 
   private getVerdict(path: string): Verdict {

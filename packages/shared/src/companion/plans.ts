@@ -18,6 +18,8 @@ const stepErrorCodeSchema = z.enum([
   "source_missing",
   /** Its size or modification time differs from the preview. */
   "source_changed",
+  /** The step gathers a duplicate, and the identical file that was to stay is gone or changed. */
+  "retained_copy_changed",
   /** Another file occupies the target; during an undo, the original path. */
   "target_exists",
   "permission_denied",

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { ToolError } from "../../errors.ts";
 import type { AskContext } from "../../services/context.ts";
+import { findRetainedFiles } from "../../services/duplicates.ts";
 import { draftPlan, refuseOversizedPlan } from "../../services/plans/draftPlan.ts";
 import type { PlanRule } from "../../services/plans/ruleExpansion.ts";
 import { defineTool } from "./tool.ts";
@@ -34,8 +35,9 @@ async function toPlanRule(
   const { files, isTruncated } = await expandFileResult(context, result);
   if (isTruncated) refuseOversizedPlan(context);
   const { replace, date_field: dateField } = rule;
-  const { retainedPathsByCopy } = result;
-  return { files, retainedPathsByCopy, directoryTemplate, nameTemplate, find, replace, dateField };
+  const { duplicatePairs } = result;
+  const retainedFilesByCopy = duplicatePairs && (await findRetainedFiles(context, duplicatePairs));
+  return { files, retainedFilesByCopy, directoryTemplate, nameTemplate, find, replace, dateField };
 }
 
 export const draftPlanTool = defineTool({

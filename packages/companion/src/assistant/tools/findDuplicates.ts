@@ -1,10 +1,10 @@
-import { orderBy, pick } from "es-toolkit";
+import { orderBy } from "es-toolkit";
 import { z } from "zod";
 import { getFilesByPaths } from "../../repositories/files.ts";
 import {
   findDuplicateGroups,
   RETENTION_RULES,
-  selectRetainedPaths,
+  selectDuplicatePairs,
 } from "../../services/duplicates.ts";
 import { findCandidateIds } from "../../services/search.ts";
 import { defineTool } from "./tool.ts";
@@ -36,16 +36,16 @@ export const findDuplicatesTool = defineTool({
       : (await getFilesByPaths(index, paths)).map((file) => file.id);
 
     const groups = await findDuplicateGroups(context, candidateIds);
-    const retainedPaths = await selectRetainedPaths(context, groups, rule);
-    const copies = groups.flat().filter(({ path }) => rule === "none" || path in retainedPaths);
+    const pairs = await selectDuplicatePairs(context, groups, rule);
+    const copies = rule === "none" ? groups.flat() : pairs.map((pair) => pair.copy);
     const files = orderBy(copies, ["size"], ["desc"]).slice(0, MAX_RESULT_FILE_COUNT);
     const isTruncated = files.length < copies.length;
     if (isTruncated) report.addNotice({ code: "result_truncated", count: files.length });
 
     // Without duplicates, the searched files are not the answer.
     report.setResultCard(null);
-    const filePaths = files.map((file) => file.path);
-    const origin = { retainedPathsByCopy: pick(retainedPaths, filePaths) };
+    const filePaths = new Set(files.map((file) => file.path));
+    const origin = { duplicatePairs: pairs.filter(({ copy }) => filePaths.has(copy.path)) };
     const output = await saveFileResult(context, "find_duplicates", { files, isTruncated }, origin);
     return { ...output, group_count: groups.length };
   },

@@ -68,8 +68,9 @@ export const inspectContentTool = defineTool({
     // Once content was checked, the candidates are no longer the best answer.
     if (checkedCount > 0) report.setResultCard(null);
     const selection = { files: matches, isTruncated: false };
+    const origin = { inspection, duplicatePairs: source.duplicatePairs };
     return {
-      ...(await saveFileResult(context, "inspect_content", selection, { inspection })),
+      ...(await saveFileResult(context, "inspect_content", selection, origin)),
       candidate_count: files.length,
       checked_count: checkedCount,
       blocked_by_privacy_rules: outcome.blockedCount,

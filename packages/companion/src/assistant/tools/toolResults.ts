@@ -50,7 +50,7 @@ export async function saveFileResult(
   context: AskContext,
   toolName: string,
   { files, isTruncated }: FileSelection,
-  origin: Pick<FileResultContent, "truncatedQuery" | "inspection" | "retainedPathsByCopy"> = {},
+  origin: Pick<FileResultContent, "truncatedQuery" | "inspection" | "duplicatePairs"> = {},
 ): Promise<ToolOutput> {
   const { timeZone, report } = context;
   const kind = files.every((file) => file.type === "image") ? "photos" : "files";

@@ -59,7 +59,6 @@ export async function draftPlan(
     account,
     title,
     titlePaths: findMentionedPaths(context, title),
-    movesDuplicates: rules.some((rule) => rule.retainedPathsByCopy),
     steps,
     directoriesToCreate,
     warnings,

@@ -1,12 +1,5 @@
 import { setImmediate } from "node:timers/promises";
-import {
-  MAX_LISTED_DIRECTORY_COUNT,
-  type Plan,
-  type PlanList,
-  type PlanOverlaps,
-  type PlanStep,
-  type PlanSummary,
-} from "@homebay/shared/companion";
+import type { Plan, PlanList, PlanOverlaps, PlanSummary } from "@homebay/shared/companion";
 import { countBy, pick } from "es-toolkit";
 import { RequestError } from "../../errors.ts";
 import { listPathChain } from "../../file-index/paths.ts";
@@ -22,13 +15,13 @@ import {
   getStepTotals,
   listRemainingSteps,
   listSteps,
-  type StepRow,
   type StepTotals,
 } from "../../repositories/planSteps.ts";
 import type { StateDatabase } from "../../repositories/stateDatabase.ts";
 import type { RequestContext } from "../context.ts";
 import { getMaxSequence, type PageRequest, toPage } from "../paging.ts";
 import { getRetentionCutoff, RETENTION_MS } from "../retention.ts";
+import { createPlanPathFilter, summarizeDirectories, toPlanSteps } from "./planPaths.ts";
 import { getCurrentWarnings } from "./planWarnings.ts";
 
 /** Replaces a title that names a hidden path. Users read it, so it is in their language. */
@@ -97,48 +90,13 @@ export async function getPlanList(
   return { ...page, items };
 }
 
-async function toPlanSteps(
-  { shares, visibility }: RequestContext,
-  rows: StepRow[],
-): Promise<PlanStep[]> {
-  const getPaths = (row: StepRow): string[] => [row.fromPath, row.toPath, row.currentPath];
-  const accessiblePaths = await visibility.findAccessiblePaths(rows.flatMap(getPaths));
-  return rows.map((row) => {
-    const { stepIndex: index, op, state, error, fromPath, toPath, currentPath } = row;
-    if (!getPaths(row).every((path) => accessiblePaths.has(path))) {
-      return { index, op, state, error, fromPath: null, toPath: null };
-    }
-    const isHalfway = currentPath !== fromPath && currentPath !== toPath;
-    return {
-      index,
-      op,
-      state,
-      error,
-      fromPath: shares.toNasPath(fromPath),
-      toPath: shares.toNasPath(toPath),
-      ...(isHalfway && error && { intermediatePath: shares.toNasPath(currentPath) }),
-    };
-  });
-}
-
-/** Lists the first directories that pass `filterPaths`, and counts the rest unchecked. */
-async function summarizeDirectories(
-  { shares }: RequestContext,
-  paths: string[],
-  filterPaths: (paths: string[]) => Promise<Set<string>>,
-): Promise<{ nasPaths: string[]; count: number }> {
-  const firstPaths = paths.slice(0, MAX_LISTED_DIRECTORY_COUNT);
-  const nasPaths = Array.from(await filterPaths(firstPaths), (path) => shares.toNasPath(path));
-  return { nasPaths, count: nasPaths.length + paths.length - firstPaths.length };
-}
-
 export async function getPlan(
   context: RequestContext,
   id: string,
   { cursor, limit, steps: stepFilter }: PageRequest & { steps: "all" | "errors" },
   runningStepIndex: number | null,
 ): Promise<Plan> {
-  const { state, account, visibility } = context;
+  const { state, account, shares, visibility } = context;
   const plan = await requirePlan(state, account, id);
   const totals = await getStepTotals(state, id);
   const rows = await listSteps(state, id, {
@@ -147,15 +105,13 @@ export async function getPlan(
     hasError: stepFilter === "errors",
   });
   const page = toPage(rows, limit, (row) => row.stepIndex);
-  const items = await toPlanSteps(context, page.items);
+  const directoriesToCreate = await listPlanDirectories(state, id, "to_create");
+  const filterPaths = createPlanPathFilter(context, directoriesToCreate);
 
-  const toCreate = await summarizeDirectories(
-    context,
-    await listPlanDirectories(state, id, "to_create"),
-    (paths) => visibility.findAccessiblePaths(paths),
-  );
+  const items = await toPlanSteps(shares, page.items, filterPaths);
+  const toCreate = await summarizeDirectories(shares, directoriesToCreate, filterPaths);
   const remaining = await summarizeDirectories(
-    context,
+    shares,
     plan.lastActivity === "undo" ? await listPlanDirectories(state, id, "created") : [],
     (paths) => visibility.findVisiblePaths(paths),
   );

@@ -15,7 +15,7 @@ import {
   updatePlanState,
 } from "../../repositories/plans.ts";
 import {
-  clearSkippedSteps,
+  clearObsoleteErrors,
   DESTINATION_COLUMNS,
   listRemainingSteps,
   saveStepError,
@@ -148,7 +148,7 @@ export class PlanRunner {
   ): Promise<PlanStopReason> {
     const { state } = this.app;
     const { planId, activity } = execution;
-    if (activity === "run") await clearSkippedSteps(state, planId);
+    await clearObsoleteErrors(state, planId, activity);
     for (const step of await listRemainingSteps(state, planId, activity)) {
       if (execution.stopRequest) return execution.stopRequest;
       execution.stepIndex = step.stepIndex;

@@ -1,11 +1,10 @@
 import { getParentPath, isWithinDirectory, joinPath, splitFileName } from "@homebay/shared";
-import { memoize, trimEnd } from "es-toolkit";
+import { memoize, partition, trimEnd } from "es-toolkit";
 import { ToolError } from "../../errors.ts";
 import { isPlannablePath } from "../../file-index/paths.ts";
 import { type CaptureTime, formatEpochSeconds, toLocalDate } from "../../media/captureTime.ts";
 import type { IndexedFile } from "../../repositories/files.ts";
 import type { NewStep } from "../../repositories/planSteps.ts";
-import type { FileResultContent } from "../../repositories/results.ts";
 import { cacheEmbeddedTimes, getCaptureTimes } from "../captureTimes.ts";
 import type { AskContext } from "../context.ts";
 import type { ShareMap } from "../shareMap.ts";
@@ -23,9 +22,11 @@ import {
 
 const MIN_SEQUENCE_DIGITS = 3;
 
-export interface PlanRule extends NamingRule, Pick<FileResultContent, "retainedPathsByCopy"> {
+export interface PlanRule extends NamingRule {
   /** Visible to the caller. */
   files: IndexedFile[];
+  /** Set when `files` are duplicates: the identical file that stays, by the path of its copy. */
+  retainedFilesByCopy?: Map<string, IndexedFile>;
   dateField: "captured" | "modified";
 }
 
@@ -73,11 +74,14 @@ function expandDirectory(
 }
 
 /** Users delete the directory in which duplicates are gathered, so one copy must stay outside. */
-function movesLastCopy({ rule, primary }: Group, directoryPath: string): boolean {
-  if (!rule.retainedPathsByCopy) return false;
-  const retainedPath = rule.retainedPathsByCopy[primary.path];
-  if (!retainedPath) return true;
-  return rule.directoryTemplate !== undefined && isWithinDirectory(retainedPath, directoryPath);
+function movesLastCopy({ rule, primary, sidecars }: Group, directoryPath: string): boolean {
+  const { retainedFilesByCopy, directoryTemplate } = rule;
+  if (!retainedFilesByCopy) return false;
+  return [primary, ...sidecars].some((file) => {
+    const retained = retainedFilesByCopy.get(file.path);
+    if (!retained) return true;
+    return directoryTemplate !== undefined && isWithinDirectory(retained.path, directoryPath);
+  });
 }
 
 function createSteps(
@@ -102,19 +106,22 @@ function createSteps(
 
   return files.map((file) => {
     assertLegalRename(file.name, stem + getSuffix(file));
+    const retained = rule.retainedFilesByCopy?.get(file.path);
     return {
       op: isInPlace ? "rename" : "move",
       fromPath: file.path,
       toPath: joinPath(directoryPath, stem + getSuffix(file)),
       size: file.size,
       mtime: file.mtime,
+      retainedPath: retained?.path ?? null,
+      retainedMtime: retained?.mtime ?? null,
     };
   });
 }
 
 /** No step targets a name that is taken now, even by a file that another step moves away. */
 export async function expandRules(context: AskContext, groups: Group[]): Promise<NewStep[]> {
-  const { mounts, shares, timeZone } = context;
+  const { mounts, shares, visibility, timeZone } = context;
   const captureTimes = await loadCaptureTimes(context, groups);
   const targets = groups.map((group) => {
     const { rule, primary } = group;
@@ -125,13 +132,15 @@ export async function expandRules(context: AskContext, groups: Group[]): Promise
   });
   await assertUsableTargets(context, targets);
 
-  const loadDirectory = memoize(
-    async (path: string) => new TargetDirectory(await mounts.listNames(path)),
-  );
+  const loadDirectory = memoize(async (path: string) => {
+    const isVisible = await visibility.isVisibleDirectory(path);
+    return new TargetDirectory(isVisible ? await mounts.listNames(path) : []);
+  });
   const steps = [];
   for (const { group, values, directoryPath } of targets) {
     if (movesLastCopy(group, directoryPath)) continue;
     steps.push(...createSteps(group, values, directoryPath, await loadDirectory(directoryPath)));
   }
-  return steps;
+  // Redundant copies go first, because another rule can move the file that their steps look for.
+  return partition(steps, (step) => step.retainedPath !== null).flat();
 }

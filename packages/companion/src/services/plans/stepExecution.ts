@@ -7,24 +7,25 @@ import type { StepRow } from "../../repositories/planSteps.ts";
 import type { RequestContext } from "../context.ts";
 import { executeOperation } from "./operations.ts";
 
-/** Repeats the checks of drafting: a directory can have become a symlink or hidden since. */
+/** A draft can have a hidden target, and a directory can have become a symlink since. */
 async function assertUsablePath(context: RequestContext, path: string): Promise<void> {
-  const { shares, mounts, visibility } = context;
-  if (!shares.findShare(path)) throw new StepError("permission_denied");
-  if (!isPlannablePath(path) || !(await mounts.isSafePath(path, "file"))) {
-    throw new StepError("invalid_path");
-  }
+  const { mounts, visibility } = context;
   if (await visibility.hasHiddenPath([getParentPath(path)])) {
     throw new StepError("permission_denied");
   }
+  if (!isPlannablePath(path) || !(await mounts.isSafePath(path, "file"))) {
+    throw new StepError("invalid_path");
+  }
+}
+
+function isUnchangedFile(lookup: PathLookup, size: number, mtime: number | null): boolean {
+  if (lookup.status !== "found" || lookup.entry.isDir) return false;
+  return lookup.entry.sizeBytes === size && Date.parse(lookup.entry.mtime) / 1000 === mtime;
 }
 
 function assertPreconditions(step: StepRow, source: PathLookup, destination: PathLookup): void {
   if (source.status !== "found") throw new StepError("source_missing");
-  const { isDir, sizeBytes, mtime } = source.entry;
-  if (isDir || sizeBytes !== step.size || Date.parse(mtime) / 1000 !== step.mtime) {
-    throw new StepError("source_changed");
-  }
+  if (!isUnchangedFile(source, step.size, step.mtime)) throw new StepError("source_changed");
   if (destination.status === "found") throw new StepError("target_exists");
   if (destination.status === "unreadable") throw new StepError("permission_denied");
 }
@@ -57,11 +58,15 @@ async function prepareOperation(
   const directoryPath = getParentPath(destinationPath);
   const nextPaths = listNextPaths(step, destinationPath);
   const paths = [step.currentPath, destinationPath, directoryPath, ...nextPaths];
-  const nasPaths = paths.map((path) => shares.toNasPath(path));
+  const retainedPath = destinationPath === step.toPath ? step.retainedPath : null;
+  const nasPaths = paths.concat(retainedPath ?? []).map((path) => shares.toNasPath(path));
   const lookups = await lookUpEntries(client, nasPaths);
   const getLookup = (path: string): PathLookup => lookups.get(shares.toNasPath(path));
 
   assertPreconditions(step, getLookup(step.currentPath), getLookup(destinationPath));
+  if (retainedPath && !isUnchangedFile(getLookup(retainedPath), step.size, step.retainedMtime)) {
+    throw new StepError("retained_copy_changed");
+  }
   const nextPath = nextPaths.find((path) => getLookup(path).status === "missing");
   if (!nextPath) throw new StepError("target_exists");
 

@@ -35,7 +35,7 @@ function targetsOtherAccountHome(shares: ShareMap, { sourcePath, directoryPath }
   return !owner || !isWithinDirectory(shares.toNasPath(sourcePath), `/homes/${owner}`);
 }
 
-/** Returns each of `directoryPaths` and their ancestors that do not exist yet. */
+/** Returns each of `directoryPaths` and their ancestors that does not exist for the caller. */
 export async function findMissingDirectories(
   { shares, visibility }: RequestContext,
   directoryPaths: string[],
@@ -45,7 +45,10 @@ export async function findMissingDirectories(
   return paths.filter((path) => !visiblePaths.has(path));
 }
 
-/** Every cause gets the same message, which tells the model nothing about what is there. */
+/**
+ * Every cause gets the same message, which tells the model nothing about what is there. A hidden
+ * directory passes like a missing one, and a run refuses its steps.
+ */
 export async function assertUsableTargets(
   context: RequestContext,
   targets: Target[],
@@ -59,10 +62,15 @@ export async function assertUsableTargets(
   if (foreignTarget) refuseDirectory(foreignTarget.directoryPath);
 
   const directoryPaths = uniq(targets.map((target) => target.directoryPath));
-  const accessiblePaths = await visibility.findAccessiblePaths(directoryPaths);
+  const accessiblePaths = await visibility.findAccessiblePaths(
+    directoryPaths.flatMap((path) => shares.listPathChain(path)),
+  );
   for (const path of directoryPaths) {
-    const isUsable = accessiblePaths.has(path) && (await mounts.isSafePath(path, "directory"));
-    if (!isUsable) refuseDirectory(path);
+    const hiddenPath = shares.listPathChain(path).find((prefix) => !accessiblePaths.has(prefix));
+    const isSafe = hiddenPath
+      ? await mounts.isSafePath(hiddenPath, "either")
+      : await mounts.isSafePath(path, "directory");
+    if (!isSafe) refuseDirectory(path);
   }
   for (const path of await findMissingDirectories(context, directoryPaths)) {
     if (findFileNameProblem(getBaseName(path))) refuseDirectory(path);

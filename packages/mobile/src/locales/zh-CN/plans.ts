@@ -26,6 +26,7 @@ const stopReasons = {
 const runErrors = {
   source_missing: "文件已不在原位置。请放回后继续，或让助手重拟方案",
   source_changed: "文件在拟定方案后被修改过，请让助手重拟方案",
+  retained_copy_changed: "要保留的那一份已被移走或修改，此文件可能不再重复，请让助手重新查找",
   target_exists: "目标位置已有同名文件，请将它移开或重命名后继续",
   permission_denied: "NAS 未授予此操作的权限，请管理员授权后继续",
   no_space: "存储空间或配额已满，请腾出空间后继续",
@@ -38,6 +39,7 @@ const runErrors = {
 const undoErrors = {
   source_missing: "文件已不在整理后的位置，已跳过",
   source_changed: "文件在整理后被修改过，已跳过。可在“文件”中手动移回",
+  retained_copy_changed: runErrors.retained_copy_changed,
   target_exists: "原位置已有同名文件，已跳过",
   permission_denied: "NAS 未授予移回的权限，已跳过",
   no_space: "原位置的存储空间或配额已满，已跳过",
@@ -57,8 +59,7 @@ export const plans = {
   title: "整理方案",
   states: { ...states, undoing: "撤销中", partially_undone: "部分撤销", expired: "已过期" },
   stopReasons,
-  runErrors,
-  undoErrors,
+  stepErrors: { run: runErrors, undo: undoErrors },
   stopped: {
     run: "{{reason}}。可以继续执行，也可以撤销已完成的步骤",
     undo: "{{reason}}。再次撤销会处理剩下的步骤",

@@ -28,7 +28,7 @@ export const LazyStepRow = memo(function LazyStepRow({
     staleTime: Infinity,
   });
   const step = data?.steps.items.find(({ index }) => index === stepIndex);
-  if (step) return <StepRow step={step} {...rowProps} />;
+  if (data && step) return <StepRow step={step} lastActivity={data.lastActivity} {...rowProps} />;
 
   return (
     <View className="min-h-21 flex-row gap-3 px-4 pb-4">

@@ -23,7 +23,9 @@ export function SkippedStepList({
     <PagedList
       query={query}
       keyExtractor={(step) => String(step.index)}
-      renderItem={({ item }) => <StepRow step={item} isLast={item === query.data?.at(-1)} />}
+      renderItem={({ item }) => (
+        <StepRow step={item} lastActivity="undo" isLast={item === query.data?.at(-1)} />
+      )}
       ListHeaderComponent={header}
     />
   );

@@ -32,7 +32,7 @@ export function StepProblemSummary({ plan }: { plan: PlanSummary }): ReactNode {
           <AppText variant="data" numberOfLines={1} ellipsizeMode="middle">
             {getStepFileName(step)}
           </AppText>
-          <StepProblem step={step} />
+          <StepProblem step={step} lastActivity={data.lastActivity} />
         </View>
       ))}
       {problemCount > steps.length && (

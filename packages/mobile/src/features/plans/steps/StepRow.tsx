@@ -1,5 +1,5 @@
 import { getBaseName, getParentPath } from "@homebay/shared";
-import type { PlanStep } from "@homebay/shared/companion";
+import type { PlanActivity, PlanStep } from "@homebay/shared/companion";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -57,12 +57,14 @@ function StepPaths({ fromPath, toPath }: { fromPath: string; toPath: string }): 
 
 interface StepRowProps {
   step: PlanStep;
+  lastActivity: PlanActivity | null;
   isActive?: boolean;
   isLast: boolean;
 }
 
 export const StepRow = memo(function StepRow({
   step,
+  lastActivity,
   isActive = false,
   isLast,
 }: StepRowProps): ReactNode {
@@ -85,7 +87,7 @@ export const StepRow = memo(function StepRow({
           </AppText>
         </View>
         {fromPath !== null && toPath !== null && <StepPaths fromPath={fromPath} toPath={toPath} />}
-        {!isActive && <StepProblem step={step} />}
+        {!isActive && <StepProblem step={step} lastActivity={lastActivity} />}
       </View>
     </View>
   );
