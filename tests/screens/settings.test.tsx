@@ -55,6 +55,16 @@ describe("Settings", () => {
     expect(screen.getByLabelText("生物识别解锁")).toBeChecked();
   });
 
+  test("a biometric lockout does not let anyone disable the lock", async () => {
+    const serviceOverrides = { authenticateUser: async () => false };
+    const { services } = await launchSettings({ isBiometricUnlockEnabled: true, serviceOverrides });
+    services.keystore.canUseBiometrics = () => false;
+
+    await setSwitch("生物识别解锁", false);
+
+    expect(await screen.findByText(/设置没有更改/)).toBeOnTheScreen();
+  });
+
   test("choosing an appearance changes the theme", async () => {
     await launchSettings();
 

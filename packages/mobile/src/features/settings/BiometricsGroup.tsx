@@ -25,9 +25,8 @@ async function enableBiometrics(server: StoredServer, session: NasSession): Prom
 }
 
 async function disableBiometrics(): Promise<void> {
-  const { keystore, authenticateUser } = getServices();
   // Otherwise anyone who is handed the open app could remove the lock.
-  if (keystore.canUseBiometrics() && !(await authenticateUser())) throwNotVerified();
+  if (!(await getServices().authenticateUser())) throwNotVerified();
   await Promise.all(getServers().map(deleteSavedSecrets));
   await updatePreferences({ isBiometricUnlockEnabled: false });
 }

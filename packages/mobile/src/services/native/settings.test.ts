@@ -1,11 +1,15 @@
-import { authenticateAsync } from "expo-local-authentication";
+import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from "expo-local-authentication";
 import { Platform } from "react-native";
 import { nativeSettingsServices } from "./settings.ts";
 
 const mockDirectorySizes = new Map();
 
 jest.mock("react-native", () => ({ Platform: { OS: "ios" } }));
-jest.mock("expo-local-authentication", () => ({ authenticateAsync: jest.fn() }));
+jest.mock("expo-local-authentication", () => ({
+  authenticateAsync: jest.fn(),
+  getEnrolledLevelAsync: jest.fn(async () => 1),
+  SecurityLevel: { NONE: 0 },
+}));
 jest.mock("expo-file-system/legacy", () => ({
   cacheDirectory: "file:///cache/",
   getInfoAsync: async (uri) => ({
@@ -31,6 +35,13 @@ describe("authenticateUser", () => {
     authenticateAsync.mockResolvedValue({ success: false, error: "user_cancel" });
 
     expect(await nativeSettingsServices.authenticateUser()).toBe(false);
+  });
+
+  test("returns true once the owner has removed the device's passcode", async () => {
+    getEnrolledLevelAsync.mockResolvedValueOnce(SecurityLevel.NONE);
+    authenticateAsync.mockResolvedValue({ success: false, error: "passcode_not_set" });
+
+    expect(await nativeSettingsServices.authenticateUser()).toBe(true);
   });
 });
 

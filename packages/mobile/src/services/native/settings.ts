@@ -1,10 +1,12 @@
 import { cacheDirectory, getInfoAsync } from "expo-file-system/legacy";
-import { authenticateAsync } from "expo-local-authentication";
+import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from "expo-local-authentication";
 import { Platform } from "react-native";
 import { i18n } from "../../locales/i18n.ts";
 import type { SettingsServices } from "../settings.ts";
 
 async function authenticateUser(): Promise<boolean> {
+  // Removing the passcode requires the passcode, so the owner did it.
+  if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return true;
   const { success } = await authenticateAsync({
     promptMessage: i18n.t("auth.biometricPrompt"),
     cancelLabel: i18n.t("common.cancel"),
