@@ -1,4 +1,5 @@
 import { ADMIN_ACCOUNT } from "@homebay/dev/simulator/accounts.ts";
+import { findServer } from "@homebay/mobile/src/stores/servers.ts";
 import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import {
@@ -97,6 +98,18 @@ test("a changed port asks for trust again and never receives the old sid", async
 
   await screen.findByLabelText("密码");
   expect(JSON.stringify(otherNas.requests)).not.toMatch(/_sid|cookie/);
+});
+
+test("a changed certificate that the system trusts is not pinned, so its renewals pass", async () => {
+  const { server, services, simulator } = await launchApp({ account: null });
+  const sha256 = await simulator.replaceCertificate();
+  services.nasProxy.probeCertificate = async () => ({ sha256, isSystemTrusted: true });
+  await submitSignInForm(ADMIN_ACCOUNT);
+
+  await pressButton("信任新证书");
+
+  await screen.findByLabelText("密码");
+  expect(findServer(server.id).pinnedCertSha256).toBeNull();
 });
 
 test("removing a server removes everything stored for it", async () => {

@@ -5,8 +5,9 @@ import { probeServer } from "../../api/reachability.ts";
 import { CertificateFingerprint } from "../../components/CertificateFingerprint.tsx";
 import { OnboardingScreen } from "../../components/layout/OnboardingScreen.tsx";
 import { ConfirmationCard } from "../../components/ui/ConfirmationCard.tsx";
+import { useSingleMutation } from "../../hooks/useSingleMutation.ts";
 import { setConnectionStatus, useConnectionStatus } from "../../stores/connectionStatus.ts";
-import { useActiveServer } from "../../stores/servers.ts";
+import { type StoredServer, useActiveServer } from "../../stores/servers.ts";
 import { trustNewCertificate } from "./serverActions.ts";
 import { ServerToolbar } from "./ServerToolbar.tsx";
 
@@ -16,11 +17,16 @@ function reconnectToServer(serverId: string): void {
   void probeServer(serverId);
 }
 
-export function CertificateChangedScreen(): ReactNode {
+interface CertificatePromptProps {
+  server: StoredServer;
+  presentedSha256: string;
+}
+
+function CertificatePrompt({ server, presentedSha256 }: CertificatePromptProps): ReactNode {
   const { t } = useTranslation();
-  const server = useActiveServer();
-  const status = useConnectionStatus(server?.id);
-  if (!server || status.state !== "blocked") return null;
+  const trusting = useSingleMutation({
+    mutationFn: () => trustNewCertificate(server, presentedSha256),
+  });
 
   return (
     <OnboardingScreen toolbar={<ServerToolbar server={server} />}>
@@ -38,7 +44,8 @@ export function CertificateChangedScreen(): ReactNode {
           {
             label: t("servers.certificate.trustNew"),
             variant: "danger",
-            onPress: () => void trustNewCertificate(server, status.presentedSha256),
+            isPending: trusting.isPending,
+            onPress: trusting.mutate,
           },
         ]}
       >
@@ -50,9 +57,16 @@ export function CertificateChangedScreen(): ReactNode {
         )}
         <CertificateFingerprint
           label={t("servers.certificate.newFingerprint")}
-          sha256={status.presentedSha256}
+          sha256={presentedSha256}
         />
       </ConfirmationCard>
     </OnboardingScreen>
   );
+}
+
+export function CertificateChangedScreen(): ReactNode {
+  const server = useActiveServer();
+  const status = useConnectionStatus(server?.id);
+  if (!server || status.state !== "blocked") return null;
+  return <CertificatePrompt server={server} presentedSha256={status.presentedSha256} />;
 }

@@ -3,6 +3,7 @@ import { ConnectionError, type InstalledPackages } from "@homebay/shared";
 import { range } from "es-toolkit";
 import { randomUUID } from "expo-crypto";
 import { router } from "expo-router";
+import { findFingerprintToPin } from "../../api/certificate.ts";
 import { runWithAnonymousRoute } from "../../api/nasConnection.ts";
 import type { TrustedOrigin } from "../../api/routeConfig.ts";
 import { signOut } from "../../api/signOut.ts";
@@ -79,8 +80,10 @@ export async function changeServerAddress(
   await saveServerSettings(server, settings);
 }
 
+/** A certificate that the system trusts is not pinned, or each renewal would block the server. */
 export async function trustNewCertificate(server: StoredServer, sha256: string): Promise<void> {
-  await updateServer(server.id, { pinnedCertSha256: sha256 });
+  const needsPin = (await findFingerprintToPin(server).catch(() => sha256)) !== null;
+  await updateServer(server.id, { pinnedCertSha256: needsPin ? sha256 : null });
   setConnectionStatus(server.id, { state: "unknown" });
 }
 
