@@ -1,9 +1,12 @@
+import { once } from "node:events";
+import { createServer } from "node:net";
 import { endSessionForPowerOff } from "@homebay/mobile/src/api/sessionLifecycle.ts";
 import { findSession } from "@homebay/mobile/src/stores/sessions.ts";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { launchApp } from "../support/app.tsx";
 import { setAppState } from "../support/appState.ts";
 import { advanceAppClock, installAppClock } from "../support/appClock.ts";
+import { registerCleanup } from "../support/cleanup.ts";
 import { pressTab } from "../support/interactions.ts";
 import { emitNetworkChange } from "../support/mocks/expoNetwork.ts";
 import { findRequests } from "../support/simulator.ts";
@@ -83,6 +86,18 @@ describe("an unreachable NAS", () => {
     expect(intervalsSec).toEqual([5, 10, 30, 60, 60]);
   });
 
+  test("is offline behind a tunnel that accepts each connection and closes it", async () => {
+    const { simulator } = await launchOverview();
+    await simulator.stopListening();
+    const tunnel = createServer((socket) => socket.resume().end());
+    await once(tunnel.listen(simulator.port, simulator.host), "listening");
+    registerCleanup(() => tunnel.close());
+
+    await advanceAppClock(5_000);
+
+    expect(await screen.findByText(OFFLINE_BANNER)).toBeOnTheScreen();
+  });
+
   test("is probed at once when the network changes", async () => {
     const { simulator } = await launchOffline();
     await simulator.startListening();
@@ -102,6 +117,17 @@ test("a NAS that still answers just after a reboot request is not reported as ba
   await waitFor(() => expect(findRequests(simulator, "SYNO.API.Info")).toHaveLength(1));
   await advanceAppClock(0);
   expect(screen.getByText(/正在重新启动/)).toBeOnTheScreen();
+});
+
+test("a reboot that ends while the app is in the background is reported on return", async () => {
+  const { server } = await launchOverview();
+  await act(() => endSessionForPowerOff(server.id, "rebooted"));
+  await setAppState("background");
+
+  jest.setSystemTime(Date.now() + 5 * 60_000);
+  await setAppState("active");
+
+  expect(await screen.findByText(/已恢复在线/, {}, { timeout: 3_000 })).toBeOnTheScreen();
 });
 
 describe("a return to the foreground", () => {

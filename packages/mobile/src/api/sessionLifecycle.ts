@@ -19,7 +19,11 @@ export function endSessionForPowerOff(
   serverId: string,
   reason: "rebooted" | "shut_down",
 ): Promise<void> {
-  setConnectionStatus(serverId, { state: "offline", cause: "powering_off" });
+  setConnectionStatus(serverId, {
+    state: "offline",
+    cause: "powering_off",
+    requestedAtMs: Date.now(),
+  });
   return endSession(serverId, reason);
 }
 
@@ -36,7 +40,8 @@ function handleConnectionError(serverId: string, { code, presentedSha256 }: Conn
   if (presentedSha256) {
     setConnectionStatus(serverId, { state: "blocked", presentedSha256 });
     void endSession(serverId, "signed_out");
-  } else if (code === "unreachable" || code === "timeout") {
+  } else if (code === "unreachable" || code === "timeout" || code === "tls_failed") {
+    // A tunnel or VPN accepts the connection itself, and closes it when the NAS does not answer.
     setConnectionStatus(serverId, { state: "offline", cause: "no_response" });
   } else if (code === "local_network_denied") {
     setConnectionStatus(serverId, { state: "offline", cause: code });

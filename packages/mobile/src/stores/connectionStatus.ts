@@ -4,11 +4,9 @@ export type ConnectionStatus =
   /** No request has ended since the app started. */
   | { state: "unknown" }
   | { state: "online" }
-  | {
-      state: "offline";
-      /** With `powering_off`, the NAS accepted a reboot or shutdown and can still answer. */
-      cause: "no_response" | "local_network_denied" | "powering_off";
-    }
+  | { state: "offline"; cause: "no_response" | "local_network_denied" }
+  /** The NAS accepted a reboot or shutdown and can still answer. */
+  | { state: "offline"; cause: "powering_off"; requestedAtMs: number }
   /** The NAS presented a certificate that the user has not trusted. */
   | { state: "blocked"; presentedSha256: string };
 

@@ -1,7 +1,7 @@
 import { delay, noop } from "es-toolkit";
 import { addNetworkStateListener } from "expo-network";
 import { useEffect } from "react";
-import { endPowerOffWait, probeServer } from "../../api/reachability.ts";
+import { probeServer } from "../../api/reachability.ts";
 import { useIsForeground } from "../../hooks/useIsForeground.ts";
 import { getConnectionStatus, useConnectionStatus } from "../../stores/connectionStatus.ts";
 
@@ -15,8 +15,6 @@ async function probeUntilAborted(serverId: string, signal: AbortSignal): Promise
   }
   for (;;) {
     await delay(STEADY_DELAY_MS, { signal });
-    // A NAS that still answers this long after a reboot request is not going down.
-    endPowerOffWait(serverId);
     await probeServer(serverId);
   }
 }
