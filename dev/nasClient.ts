@@ -29,7 +29,7 @@ export function addProxyRoute(proxy: NasProxy, config: RouteConfig): Promise<str
   return proxy.setRoute({ ...config, token: randomBytes(16).toString("hex") });
 }
 
-function createRouteHttp(proxy: NasProxy, config: RouteConfig): AxiosInstance {
+export function createRouteHttp(proxy: NasProxy, config: RouteConfig): AxiosInstance {
   const baseUrl = addProxyRoute(proxy, config);
   return createProxyHttp({ getBaseUrl: () => baseUrl });
 }

@@ -1,6 +1,6 @@
 import { hasDsmErrorCode, logOut } from "@homebay/dsm";
 import type { NasProxy } from "@homebay/mobile/modules/nas-proxy/src/types.ts";
-import { parseServerAddress, type ServerAddress } from "@homebay/shared";
+import { parsePort, parseServerAddress, type ServerAddress } from "@homebay/shared";
 import promptPassword from "@inquirer/password";
 import { InvalidArgumentError, program } from "commander";
 import { createSignedInClient, logInThroughProxy } from "../nasClient.ts";
@@ -12,6 +12,7 @@ interface CliOptions {
   account: string;
   sha256?: string;
   otpCode?: string;
+  photoStationPort?: number;
   json?: true;
 }
 
@@ -20,6 +21,12 @@ function parseUrlOption(text: string): ServerAddress {
   if (!address)
     throw new InvalidArgumentError("Expected an address such as https://nas.local:5001.");
   return address;
+}
+
+function parsePortOption(text: string): number {
+  const port = parsePort(text);
+  if (port === null) throw new InvalidArgumentError("Expected a port from 1 to 65535.");
+  return port;
 }
 
 /** Browsers and openssl print a fingerprint in upper case, with spaces or colons. */
@@ -58,15 +65,19 @@ async function readPassword(): Promise<string> {
 }
 
 async function diagnoseNas(options: CliOptions): Promise<void> {
-  const { url, account, sha256 = null, otpCode } = options;
+  const { url, account, sha256 = null, otpCode, photoStationPort } = options;
   const proxy = createNodeProxy();
   try {
     await assertTrustedCertificate(proxy, options);
     const input = { account, otpCode, password: await readPassword() };
-    const login = await logInThroughProxy(proxy, { ...url, pinnedCertSha256: sha256 }, input);
+    const origin = { ...url, pinnedCertSha256: sha256 };
+    const login = await logInThroughProxy(proxy, origin, input);
     const client = createSignedInClient(proxy, login);
+    const photoStation = photoStationPort
+      ? { proxy, origin: { ...origin, port: photoStationPort }, input }
+      : null;
 
-    const report = await createReport(client, login, account);
+    const report = await createReport(client, login, account, photoStation);
     if (options.json) console.log(JSON.stringify(report, null, 2));
     else printReport(report);
     await logOut(client).catch((error: unknown) =>
@@ -84,6 +95,11 @@ program
   .requiredOption("--account <name>", "its password comes from a prompt or NAS_PASSWORD")
   .option("--sha256 <pin>", "fingerprint of a self-signed certificate", parseFingerprintOption)
   .option("--otp-code <code>", "one-time code, for two-step verification")
+  .option(
+    "--photo-station-port <port>",
+    "also signs in to Photo Station, usually on 443",
+    parsePortOption,
+  )
   .option("--json", "print the report as JSON")
   .action(diagnoseNas)
   .parseAsync()

@@ -15,8 +15,10 @@ import {
 } from "@homebay/shared";
 import type { NasLogin } from "../nasClient.ts";
 import { CallLog, type CallResult } from "./callLog.ts";
-import { checkFileStation, checkMoments, checkVideoStation } from "./contentChecks.ts";
+import { checkFileStation } from "./fileChecks.ts";
+import { checkMoments, checkPhotoStation, type PhotoStationAccess } from "./photoChecks.ts";
 import { readDisks, readSnapshot } from "./statusChecks.ts";
+import { checkVideoStation } from "./videoChecks.ts";
 
 interface DiagnosticReport {
   packages: InstalledPackages;
@@ -40,6 +42,7 @@ export async function createReport(
   client: DsmClient,
   login: NasLogin,
   account: string,
+  photoStation: PhotoStationAccess | null,
 ): Promise<DiagnosticReport> {
   const log = new CallLog();
   const packages = getInstalledPackages(login.apiCatalog);
@@ -59,9 +62,10 @@ export async function createReport(
   const downloadTasks = packages.download
     ? await readDownloadTasks(client, log, { account, isAdmin })
     : [];
-  await checkFileStation(client, log);
+  await checkFileStation(client, log, isAdmin);
   if (packages.video) await checkVideoStation(client, log);
   await checkMoments(client, log);
+  if (photoStation) await checkPhotoStation(photoStation, log);
 
   return { packages, snapshot, disks, downloadTasks, calls: log.results };
 }

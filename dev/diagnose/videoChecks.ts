@@ -1,8 +1,7 @@
 import type { DsmClient } from "@homebay/dsm";
-import { getFileDetails, listDirectoryPage, listShares } from "@homebay/dsm/file-station";
-import { createMomentsLibrary, hasMomentsLibrary } from "@homebay/dsm/photos";
 import {
   findVideoFile,
+  getPosterTarget,
   getVideoCapabilities,
   listAudioTracks,
   listEpisodes,
@@ -11,18 +10,9 @@ import {
   type VideoLibrary,
 } from "@homebay/dsm/video-station";
 import type { CallLog } from "./callLog.ts";
+import { assertContentResponse } from "./contentRequest.ts";
 
 const SAMPLE_SIZE = 20;
-
-/** Search and DirSize are left out: they start tasks that walk the disks. */
-export async function checkFileStation(client: DsmClient, log: CallLog): Promise<void> {
-  const [share] = (await log.runCall("listShares", () => listShares(client))) ?? [];
-  if (!share) return;
-  await log.runCall("listDirectoryPage", () =>
-    listDirectoryPage(client, { path: share.path }, null),
-  );
-  await log.runCall("getFileDetails", () => getFileDetails(client, share.path));
-}
 
 async function checkVideoLibrary(
   client: DsmClient,
@@ -35,6 +25,12 @@ async function checkVideoLibrary(
   const item = page?.items[0];
   if (!item) return;
 
+  const { poster } = item;
+  if (poster) {
+    await log.runCall(`getPosterTarget ${library.type}`, () =>
+      assertContentResponse(client.http, getPosterTarget(client, poster)),
+    );
+  }
   if (library.type === "show") {
     await log.runCall("listEpisodes", () =>
       listEpisodes(client, { libraryId: library.id, showId: item.id }),
@@ -52,16 +48,5 @@ export async function checkVideoStation(client: DsmClient, log: CallLog): Promis
   await log.runCall("getVideoCapabilities", () => getVideoCapabilities(client));
   for (const library of (await log.runCall("listLibraries", () => listLibraries(client))) ?? []) {
     await checkVideoLibrary(client, log, library);
-  }
-}
-
-export async function checkMoments(client: DsmClient, log: CallLog): Promise<void> {
-  for (const libraryId of ["personal", "shared"] as const) {
-    if (!hasMomentsLibrary(client, libraryId)) continue;
-    const library = createMomentsLibrary(client, libraryId);
-    await log.runCall(`listDays ${libraryId}`, () => library.listDays());
-    await log.runCall(`listPhotos ${libraryId}`, () =>
-      library.listPhotos({ newestDay: null, offset: 0 }, SAMPLE_SIZE),
-    );
   }
 }
