@@ -55,6 +55,25 @@ describe("getStorageUsage", () => {
     ]);
   });
 
+  test.each([
+    ["degrade", "degrade", { condition: "degraded", pool: { kind: "pool", number: 1 } }],
+    ["degrade", "crashed", { condition: "crashed", pool: { kind: "volume", number: 2 } }],
+    ["background_scrubbing", "normal", null],
+  ])(
+    "pool status %s with volume status %s gives the alert %j",
+    async (poolStatus, volumeStatus, storageAlert) => {
+      const client = await startNasWithResponse(
+        { method: "load_info" },
+        {
+          storagePools: [{ id: "reuse_1", num_id: 1, status: poolStatus }],
+          volumes: [{ ...createVolume(2, "reuse_1", "", ""), status: volumeStatus }],
+        },
+      );
+
+      expect(await getStorageUsage(client, true)).toMatchObject({ storageAlert });
+    },
+  );
+
   test("counts a volume once for a household member with several shares on it", async () => {
     const { client } = await startSignedInNas({}, MEMBER_ACCOUNT);
 

@@ -67,6 +67,16 @@ test("a failed share list is reported below the pools", async () => {
   expect(await screen.findByText("4.8 TB / 7.2 TB")).toBeOnTheScreen();
 });
 
+test("a failing disk raises an alert that opens the disk list", async () => {
+  const disks = [{ id: "sda", temperatureC: 40, status: "failing" }];
+  await launchApp({ simulatorOptions: { core: { disks } } });
+  await screen.findByText(/^1 块硬盘即将故障/);
+
+  await pressButton("查看硬盘");
+
+  expect(await screen.findByText("硬盘 1")).toBeOnTheScreen();
+});
+
 test("the cached snapshot shows with its time before any response", async () => {
   const { simulator, services } = await launchApp({ isBiometricUnlockEnabled: true });
   await screen.findByText("4.8 TB / 7.2 TB");

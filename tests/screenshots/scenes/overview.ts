@@ -35,6 +35,19 @@ async function captureAdminOverview({ openPhone, saveScreenshots }: SceneContext
   await saveScreenshots(page, "overview-offline");
 }
 
+async function captureDegradedPool({ openPhone, saveScreenshots }: SceneContext) {
+  const phone = await openPhone();
+  phone.simulator.overrideResponse({ api: "SYNO.Core.Share" }, () => createFailure(117));
+  phone.simulator.overrideResponse({ method: "load_info" }, async (_, runRealHandler) => {
+    const response = await runRealHandler();
+    response.data.storagePools[0].status = "degrade";
+    return response;
+  });
+  await connectAndSignIn(phone);
+  await waitForText(phone.page, "已降级");
+  await saveScreenshots(phone.page, "overview-degraded");
+}
+
 async function captureMemberOverview({ openPhone, saveScreenshots }: SceneContext) {
   const phone = await openPhone();
   await connectAndSignIn(phone, { account: MEMBER_ACCOUNT, label: "爸爸妈妈家客厅里的那台 NAS" });
@@ -44,5 +57,6 @@ async function captureMemberOverview({ openPhone, saveScreenshots }: SceneContex
 
 export default async function captureOverview(context: SceneContext) {
   await captureAdminOverview(context);
+  await captureDegradedPool(context);
   await captureMemberOverview(context);
 }

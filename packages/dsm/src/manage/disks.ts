@@ -3,8 +3,12 @@ import { sortBy, uniq } from "es-toolkit";
 import { z } from "zod";
 import type { DsmClient } from "../client.ts";
 import { createListSchema, numericSchema, optionalNumericSchema } from "../schemas.ts";
-import { STORAGE_INFO_REQUEST } from "../status/storage.ts";
 
+export const STORAGE_INFO_REQUEST = {
+  api: "SYNO.Storage.CGI.Storage",
+  version: 1,
+  method: "load_info",
+};
 const SMART_CALL = { api: "SYNO.Storage.CGI.Smart", version: 1, method: "get_health_info" };
 const FAILING_STATUS_PATTERN = /crash|fail|critical/;
 
@@ -13,7 +17,7 @@ const statusSchema = z.string().min(1).catch("unknown");
 /** DSM sends -1 for a reading that the disk does not report. */
 const readingSchema = numericSchema.pipe(z.number().nonnegative()).nullable().catch(null);
 
-const diskSchema = z.object({
+export const diskSchema = z.object({
   id: z.string(),
   device: z.string().catch(""),
   name: paddedTextSchema,
@@ -55,7 +59,7 @@ function getStatuses(disk: RawDisk): string[] {
   return uniq([disk.status, disk.smart_status, disk.overview_status]);
 }
 
-function getHealth(disk: RawDisk): DiskSummary["health"] {
+export function getDiskHealth(disk: RawDisk): DiskSummary["health"] {
   if (getStatuses(disk).some((status) => FAILING_STATUS_PATTERN.test(status))) return "failing";
   // `status` also describes allocation, so a healthy spare disk has `not_use` there.
   const isReportedNormal = disk.smart_status === "normal" && disk.overview_status === "normal";
@@ -75,7 +79,7 @@ function toDiskSummary(disk: RawDisk): DiskSummary {
     model: disk.model,
     serialNumber: disk.serial,
     sizeBytes: disk.size_total,
-    health: getHealth(disk),
+    health: getDiskHealth(disk),
     abnormalStatuses: getStatuses(disk).filter((status) => status !== "normal"),
     tempC: disk.temp,
     badSectorCount: disk.unc,

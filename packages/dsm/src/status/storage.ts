@@ -3,6 +3,7 @@ import { groupBy, maxBy, sortBy, sumBy } from "es-toolkit";
 import { z } from "zod";
 import type { DsmClient } from "../client.ts";
 import { listShares, type Share } from "../file-station/shares.ts";
+import { diskSchema, getDiskHealth, STORAGE_INFO_REQUEST } from "../manage/disks.ts";
 import { createListSchema, numericSchema, optionalNumericSchema } from "../schemas.ts";
 
 export interface BtrfsVolume {
@@ -11,21 +12,26 @@ export interface BtrfsVolume {
   totalBytes: number;
 }
 
+type PoolIdentity = Pick<StoragePool, "name" | "kind" | "number">;
+
+/** The most severe threat to the stored data. */
+export type StorageAlert =
+  | { condition: "crashed" | "degraded"; pool: PoolIdentity }
+  | { condition: "diskFailing"; diskCount: number };
+
+/** An account that is not an administrator can read only `pools`. */
 interface StorageUsage {
   pools: StoragePool[];
-  /** Empty for an account that is not an administrator, which cannot read the file system type. */
   btrfsVolumes: BtrfsVolume[];
+  storageAlert: StorageAlert | null;
 }
 
-export const STORAGE_INFO_REQUEST = {
-  api: "SYNO.Storage.CGI.Storage",
-  version: 1,
-  method: "load_info",
-};
-
-const volumeSchema = z.object({
+const poolSchema = z.object({
   id: z.string(),
   num_id: optionalNumericSchema,
+  status: z.string().catch(""),
+});
+const volumeSchema = poolSchema.extend({
   vol_path: z.string().default(""),
   pool_path: z.string().optional(),
   fs_type: z.string().optional(),
@@ -33,11 +39,20 @@ const volumeSchema = z.object({
   size: z.object({ total: numericSchema, used: numericSchema }).catch({ total: 0, used: 0 }),
 });
 const storageInfoSchema = z.object({
-  storagePools: createListSchema(z.object({ id: z.string(), num_id: optionalNumericSchema })),
+  storagePools: createListSchema(poolSchema),
   volumes: createListSchema(volumeSchema),
+  disks: z.array(diskSchema).catch([]),
 });
 
 type Volume = z.infer<typeof volumeSchema>;
+type StorageInfo = z.infer<typeof storageInfoSchema>;
+
+function getIdentity(
+  kind: StoragePool["kind"],
+  { id, num_id }: z.infer<typeof poolSchema>,
+): PoolIdentity {
+  return { name: id, kind, number: num_id };
+}
 
 /** DSM's own pool figure is the space allocated to volumes, so it is always full. */
 function sumVolumeUsage(volumes: Volume[]): Pick<StoragePool, "usedBytes" | "totalBytes"> {
@@ -47,22 +62,29 @@ function sumVolumeUsage(volumes: Volume[]): Pick<StoragePool, "usedBytes" | "tot
   };
 }
 
-function getPools({ storagePools, volumes }: z.infer<typeof storageInfoSchema>): StoragePool[] {
-  const pools = storagePools.map(({ id, num_id }): StoragePool => {
-    const poolVolumes = volumes.filter((volume) => volume.pool_path === id);
-    return { name: id, kind: "pool", number: num_id, ...sumVolumeUsage(poolVolumes) };
+function getPools({ storagePools, volumes }: StorageInfo): StoragePool[] {
+  const pools = storagePools.map((pool) => {
+    const poolVolumes = volumes.filter((volume) => volume.pool_path === pool.id);
+    return { ...getIdentity("pool", pool), ...sumVolumeUsage(poolVolumes) };
   });
   const standaloneVolumes = volumes
     .filter((volume) => !storagePools.some(({ id }) => id === volume.pool_path))
-    .map((volume): StoragePool => {
-      return {
-        name: volume.id,
-        kind: "volume",
-        number: volume.num_id,
-        ...sumVolumeUsage([volume]),
-      };
-    });
+    .map((volume) => ({ ...getIdentity("volume", volume), ...sumVolumeUsage([volume]) }));
   return [...pools, ...standaloneVolumes];
+}
+
+/** Other statuses, such as `background_scrubbing`, also occur on healthy storage. */
+function findAlert({ storagePools, volumes, disks }: StorageInfo): StorageAlert | null {
+  const statuses = [
+    ...storagePools.map((pool) => ({ pool: getIdentity("pool", pool), status: pool.status })),
+    ...volumes.map((volume) => ({ pool: getIdentity("volume", volume), status: volume.status })),
+  ];
+  const crashed = statuses.find(({ status }) => status.includes("crash"));
+  if (crashed) return { condition: "crashed", pool: crashed.pool };
+  const degraded = statuses.find(({ status }) => status.includes("degrade"));
+  if (degraded) return { condition: "degraded", pool: degraded.pool };
+  const diskCount = disks.filter((disk) => getDiskHealth(disk) === "failing").length;
+  return diskCount > 0 ? { condition: "diskFailing", diskCount } : null;
 }
 
 async function getAdminStorageUsage(
@@ -74,7 +96,7 @@ async function getAdminStorageUsage(
   const btrfsVolumes = storageInfo.volumes
     .filter(({ fs_type }) => fs_type === "btrfs")
     .map(({ vol_path, size }) => ({ path: vol_path, totalBytes: size.total }));
-  return { pools: getPools(storageInfo), btrfsVolumes };
+  return { pools: getPools(storageInfo), btrfsVolumes, storageAlert: findAlert(storageInfo) };
 }
 
 function getVolumesOfShares(shares: Share[]): StoragePool[] {
@@ -95,7 +117,11 @@ async function getMemberStorageUsage(
   client: DsmClient,
   signal?: AbortSignal,
 ): Promise<StorageUsage> {
-  return { pools: getVolumesOfShares(await listShares(client, signal)), btrfsVolumes: [] };
+  return {
+    pools: getVolumesOfShares(await listShares(client, signal)),
+    btrfsVolumes: [],
+    storageAlert: null,
+  };
 }
 
 /** Without `isAdmin`, it makes only the calls that every account may make. */

@@ -1,4 +1,4 @@
-import type { BtrfsVolume, ShareReading } from "@homebay/dsm/status";
+import type { BtrfsVolume, ShareReading, StorageAlert } from "@homebay/dsm/status";
 import type { DownloadTask, IsoDateTime, StatusSnapshot } from "@homebay/shared";
 import { mapValues, pick, sumBy } from "es-toolkit";
 import { type AccountScope, defineAccountRecord, updateRecord } from "./storedRecord.ts";
@@ -15,6 +15,7 @@ interface SnapshotFields extends Omit<StatusSnapshot, "serverId" | "online" | "s
   model: string | null;
   version: string | null;
   btrfsVolumes: BtrfsVolume[];
+  storageAlert: StorageAlert | null;
   shareReadings: ShareReading[];
   downloads: DownloadSummary;
   /** When each field was last read. `takenAt` is the latest of these. */

@@ -6,6 +6,7 @@ import { useNasSession, useSignedInServer } from "../../hooks/useNasSession.ts";
 import { BackupCard } from "./BackupCard.tsx";
 import { DownloadsCard } from "./DownloadsCard.tsx";
 import { StatusPanel } from "./StatusPanel.tsx";
+import { StorageAlertNotice } from "./StorageAlertNotice.tsx";
 import { StorageCard } from "./StorageCard.tsx";
 import { UnsupportedVersionNotice } from "./UnsupportedVersionNotice.tsx";
 
@@ -20,6 +21,7 @@ export function OverviewScreen(): ReactNode {
       className="gap-3 px-4"
       onRefresh={() => queryClient.invalidateQueries({ queryKey: [serverId, account, "snapshot"] })}
     >
+      {isAdmin && <StorageAlertNotice />}
       <UnsupportedVersionNotice />
       <StatusPanel />
       <StorageCard />

@@ -21,6 +21,12 @@ export const overview = {
     measuredAt: "大小计算于 {{time}}",
     measureAgain: "重新计算",
   },
+  alerts: {
+    crashed: "{{label}} 已损毁，请立即备份仍能读取的文件，再到 DSM 的“存储空间管理员”中处理",
+    degraded: "{{label}} 已降级，请尽快备份，并到 DSM 的“存储空间管理员”中修复",
+    diskFailing: "{{diskCount}} 块硬盘即将故障，请尽快备份并更换",
+    showDisks: "查看硬盘",
+  },
   downloads: {
     title: "正在下载",
     titleWithCount: "正在下载 {{taskCount}} 项",
