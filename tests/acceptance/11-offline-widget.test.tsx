@@ -32,7 +32,7 @@ test("offline, the widget shows its cached values with their age", async () => {
   const { homeScreen } = await createOfflineWidget({ isBiometricUnlockEnabled: true });
 
   expect(homeScreen.readWidget(1).text).toMatch(
-    /^书房 NAS 离线 2\.4 TB 可用 4\.8 TB \/ 7\.2 TB [\d-]+ [\d:]+ 2 小时前 打开应用以刷新$/,
+    /^书房 NAS 离线 2\.4 TB 可用 4\.8 TB \/ 7\.2 TB [\d-]+ [\d:]+ (2 小时前|超过 2 小时) 打开应用以刷新$/,
   );
 });
 

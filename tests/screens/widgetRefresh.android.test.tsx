@@ -43,7 +43,9 @@ describe("a background refresh", () => {
 
     await runBackgroundTask();
 
-    expect(homeScreen.readWidget(1).text).toMatch(/在线 · 已运行 23 天 2\.4 TB 可用 .* 不久前$/);
+    expect(homeScreen.readWidget(1).text).toMatch(
+      /更新时在线 2\.4 TB 可用 .* 更新于 [\d-]+ [\d:]+$/,
+    );
     expect(services.keystore.promptCount).toBe(0);
   });
 
@@ -88,7 +90,7 @@ describe("a background refresh", () => {
 
     await runBackgroundTask();
 
-    expect(homeScreen.readWidget(1).text).toMatch(/2\.4 TB 可用 .* 1 小时前 打开应用以刷新$/);
+    expect(homeScreen.readWidget(1).text).toMatch(/2\.4 TB 可用 .* 超过 1 小时 打开应用以刷新$/);
   });
 });
 

@@ -4,6 +4,7 @@ import { asyncNoop } from "es-toolkit";
 export function createTestWidgetServices() {
   return {
     widgetHost: {
+      hasTimeline: true,
       listTargets: async () => [],
       drawWidgets: asyncNoop,
       requestPlacement: async () => false,

@@ -18,6 +18,7 @@ export function createHomeScreen() {
   const drawings = new Map();
   const configurationResults = [];
   const pinRequests = [];
+  const screenInfo = { screenWidthDp: 390, screenHeightDp: 844 };
 
   Object.assign(NativeModules.AndroidWidget, {
     getWidgetInfo: async (name) =>
@@ -30,7 +31,7 @@ export function createHomeScreen() {
   /** Creates the widget without notifying the app. */
   function bindWidget(number, size) {
     const widgetName = PROVIDER_NAMES[size];
-    widgetInfos.set(number, { widgetId: number, widgetName, width: WIDTHS_DP[size] });
+    widgetInfos.set(number, { widgetId: number, widgetName, width: WIDTHS_DP[size], screenInfo });
   }
 
   async function sendWidgetAction(widgetAction, widgetInfo) {
@@ -44,6 +45,10 @@ export function createHomeScreen() {
     getWidgetId: (number) => String(number),
 
     bindWidget,
+
+    setScreenSize(screenWidthDp, screenHeightDp) {
+      Object.assign(screenInfo, { screenWidthDp, screenHeightDp });
+    },
 
     async placeWidget(number, size) {
       bindWidget(number, size);

@@ -51,6 +51,8 @@ export type WidgetContentReader = (
 ) => WidgetContent;
 
 export interface WidgetHost {
+  /** Whether the system replaces a drawing at its `staleAtMs` without running the app. */
+  hasTimeline: boolean;
   listTargets: () => Promise<WidgetTarget[]>;
   drawWidgets: (readContent: WidgetContentReader) => Promise<void>;
   /** Asks the launcher to add a widget; false when it cannot. Null on a host that has slots. */

@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { AppState, Dimensions } from "react-native";
+import { AppState } from "react-native";
 import { useConnectionStatus } from "../../stores/connectionStatus.ts";
 import { getSnapshotRecord } from "../../stores/overviewSnapshot.ts";
 import { getServers, useActiveServer, useServers } from "../../stores/servers.ts";
@@ -13,12 +13,6 @@ function publishAppState(): void {
   Promise.all(getServers().map(saveReachability)).then(syncWidgets).catch(showErrorToast);
 }
 
-/** On leaving the rotated Player, Android would draw each widget at its landscape size. */
-function publishInPortrait(): void {
-  const { width, height } = Dimensions.get("screen");
-  if (width <= height) publishAppState();
-}
-
 /** Passes what the open app knows to the widgets. */
 export function useWidgetSync(): void {
   const servers = useServers();
@@ -30,7 +24,7 @@ export function useWidgetSync(): void {
 
   useEffect(() => publishAppState(), [servers, sessions, state, pools]);
   useEffect(() => {
-    const subscription = AppState.addEventListener("change", publishInPortrait);
+    const subscription = AppState.addEventListener("change", publishAppState);
     return () => subscription.remove();
   }, []);
 }

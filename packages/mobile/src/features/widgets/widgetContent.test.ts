@@ -23,6 +23,7 @@ function createContent({
     },
     offlineAtMs: null,
     canRefresh: true,
+    hasTimeline: true,
     ...sourceChanges,
   };
   const config = { widgetId: "7", serverId: "server", size, fields };
@@ -58,6 +59,22 @@ test.each([
   const content = createContent({ ageMinutes, offlineAtMs: READ_AT.getTime() });
 
   expect(content).toMatchObject({ lightColor: "field-border", status });
+});
+
+describe("content that the system cannot expire", () => {
+  test("does not claim that the NAS is online now", () => {
+    expect(createContent({ hasTimeline: false })).toMatchObject({
+      lightColor: null,
+      status: "更新时在线",
+    });
+  });
+
+  test.each([
+    { ageMinutes: 29, timestamp: "更新于 01-08 14:32", label: "" },
+    { ageMinutes: 150, timestamp: "01-08 14:32", label: "超过 2 小时" },
+  ])("has an age that stays true after $ageMinutes minutes", ({ ageMinutes, ...expectedAge }) => {
+    expect(createContent({ hasTimeline: false, ageMinutes }).age).toMatchObject(expectedAge);
+  });
 });
 
 test("a widget that cannot refresh asks to open the app", () => {

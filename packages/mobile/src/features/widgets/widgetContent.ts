@@ -23,6 +23,8 @@ export interface WidgetSource {
   /** When the NAS last failed to answer. Null once it has answered again. */
   offlineAtMs: number | null;
   canRefresh: boolean;
+  /** Of the `WidgetHost`. Without one, the content can stay on the home screen for days. */
+  hasTimeline: boolean;
 }
 
 interface Freshness {
@@ -46,26 +48,51 @@ function getOldestReadTimeMs(fields: WidgetField[], source: WidgetSource): numbe
   return Math.min(...compact([snapshot.takenAt, ...readTimes]).map(Date.parse));
 }
 
-function createAge(readAtMs: number, nowMs: number): WidgetAge {
-  const ageMs = nowMs - readAtMs;
-  return {
-    readAtMs,
-    timestamp: dayjs(readAtMs).format(i18n.t("widgets.content.timestampFormat")),
-    label:
-      ageMs < RECENT_AGE_MS
-        ? i18n.t("widgets.content.recentAge")
-        : formatDuration(ageMs / 1000) + i18n.t("widgets.content.ageSuffix"),
-  };
+function formatTimestamp(timeMs: number): string {
+  return dayjs(timeMs).format(i18n.t("widgets.content.timestampFormat"));
 }
 
-function getStatusLabel({ isOffline, isStale }: Freshness): string {
-  if (isStale) return i18n.t(`widgets.content.${isOffline ? "wasOffline" : "wasOnline"}`);
-  return i18n.t(`common.connection.${isOffline ? "offline" : "online"}`);
+function createExactAge(readAtMs: number, nowMs: number): WidgetAge {
+  const ageMs = nowMs - readAtMs;
+  const label =
+    ageMs < RECENT_AGE_MS
+      ? i18n.t("widgets.content.recentAge")
+      : formatDuration(ageMs / 1000) + i18n.t("widgets.content.ageSuffix");
+  return { readAtMs, timestamp: formatTimestamp(readAtMs), label };
+}
+
+/** Stays true for as long as it is shown. A small minimum would suggest that the values are new. */
+function createMinimumAge(readAtMs: number, nowMs: number): WidgetAge {
+  const ageMs = nowMs - readAtMs;
+  const timestamp = formatTimestamp(readAtMs);
+  if (ageMs < STALE_AGE_MS) {
+    return { readAtMs, timestamp: i18n.t("widgets.content.readAt", { timestamp }), label: "" };
+  }
+  const duration = formatDuration(ageMs / 1000);
+  return { readAtMs, timestamp, label: i18n.t("widgets.content.minimumAge", { duration }) };
+}
+
+/** `isLive` claims that the NAS is online now, which only a drawing that expires may do. */
+function getStatus(
+  { isOffline, isStale }: Freshness,
+  hasTimeline: boolean,
+): { label: string; lightColor: WidgetContent["lightColor"]; isLive: boolean } {
+  const inactive = { lightColor: "field-border", isLive: false } as const;
+  if (isStale) {
+    return {
+      ...inactive,
+      label: i18n.t(`widgets.content.${isOffline ? "wasOffline" : "wasOnline"}`),
+    };
+  }
+  if (isOffline) return { ...inactive, label: i18n.t("common.connection.offline") };
+  return hasTimeline
+    ? { label: i18n.t("common.connection.online"), lightColor: "success", isLive: true }
+    : { label: i18n.t("widgets.content.onlineWhenRead"), lightColor: null, isLive: false };
 }
 
 function createFieldContent(
   { size, fields }: WidgetConfig,
-  { server, snapshot: { pools = [], downloads, uptimeSec } }: WidgetSource,
+  { server, snapshot: { pools = [], downloads, uptimeSec }, hasTimeline }: WidgetSource,
   freshness: Freshness,
 ): Pick<WidgetContent, "lightColor" | "status" | "readings"> {
   const isCurrent = !freshness.isOffline && !freshness.isStale;
@@ -75,10 +102,9 @@ function createFieldContent(
   ]).map((reading) => (size === "small" ? { ...reading, detail: "" } : reading));
   if (!fields.includes("online")) return { lightColor: null, status: "", readings };
 
-  const lightColor = isCurrent ? "success" : "field-border";
-  const label = getStatusLabel(freshness);
+  const { label, lightColor, isLive } = getStatus(freshness, hasTimeline);
   const uptime =
-    isCurrent && uptimeSec
+    isLive && uptimeSec
       ? i18n.t("overview.status.uptime", { duration: formatDuration(uptimeSec) })
       : "";
   if (readings.length === 0) {
@@ -122,6 +148,7 @@ export function createWidgetContent(
   const isOffline = source.offlineAtMs !== null;
   // The absolute value also covers a device clock that was set back.
   const isStale = Math.abs(nowMs - checkedAtMs) >= STALE_AGE_MS;
+  const createAge = source.hasTimeline ? createExactAge : createMinimumAge;
   return {
     ...identity,
     ...createFieldContent(config, source, { isOffline, isStale }),

@@ -1,4 +1,5 @@
 import { canRefreshInBackground } from "../../api/widgetSession.ts";
+import { getServices } from "../../services/services.ts";
 import { getConnectionStatus } from "../../stores/connectionStatus.ts";
 import { getSnapshotRecord } from "../../stores/overviewSnapshot.ts";
 import { findServer, type StoredServer } from "../../stores/servers.ts";
@@ -40,5 +41,6 @@ export function readWidgetSource(serverId: string): WidgetSource | null {
     snapshot: readRecord(getSnapshotRecord(getAccountScope(server))),
     offlineAtMs: readRecord(getOfflineTimeRecord(serverId)),
     canRefresh: canRefreshInBackground(server),
+    hasTimeline: getServices().widgetHost.hasTimeline,
   };
 }

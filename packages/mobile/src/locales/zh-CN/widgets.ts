@@ -1,6 +1,7 @@
 export const widgets = {
   content: {
     defaultTitle: "我的 NAS",
+    onlineWhenRead: "更新时在线",
     wasOnline: "上次在线",
     wasOffline: "上次离线",
     missingValue: "--",
@@ -11,6 +12,8 @@ export const widgets = {
     timestampFormat: "MM-DD HH:mm",
     recentAge: "不久前",
     ageSuffix: "前",
+    minimumAge: "超过 {{duration}}",
+    readAt: "更新于 {{timestamp}}",
     openToRefresh: "打开应用以刷新",
     notConfigured: "小组件尚未设置",
     serverRemoved: "此 NAS 已移除",

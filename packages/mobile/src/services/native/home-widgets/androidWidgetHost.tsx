@@ -11,6 +11,7 @@ import { WIDGET_PALETTES } from "./palettes.ts";
 
 /** Declared in `plugins/widgetPlugins.ts`. */
 const PROVIDER_NAMES = { small: "SmallStatusWidget", large: "LargeStatusWidget" };
+const MIN_TABLET_SIDE_DP = 600;
 
 export function toWidgetTarget(info: WidgetInfo): { widgetId: string; size: WidgetSize } {
   const size = info.widgetName === PROVIDER_NAMES.small ? "small" : "large";
@@ -30,9 +31,15 @@ function renderWidget(info: WidgetInfo, readContent: WidgetContentReader): Widge
   };
 }
 
+/** The library draws for the current orientation, but a phone's home screen stays in portrait. */
+function isRotatedPhone({ screenWidthDp, screenHeightDp }: WidgetInfo["screenInfo"]): boolean {
+  return screenHeightDp < Math.min(screenWidthDp, MIN_TABLET_SIDE_DP);
+}
+
 /** `requestWidgetUpdate` resolves before it draws, which could end a headless task too early. */
 async function drawWidgets(readContent: WidgetContentReader): Promise<void> {
-  for (const { widgetName, widgetId } of await listWidgetInfos()) {
+  for (const { widgetName, widgetId, screenInfo } of await listWidgetInfos()) {
+    if (isRotatedPhone(screenInfo)) continue;
     await requestWidgetUpdateById({
       widgetName,
       widgetId,
@@ -42,6 +49,8 @@ async function drawWidgets(readContent: WidgetContentReader): Promise<void> {
 }
 
 export const androidWidgetHost: WidgetHost = {
+  // A widget is a bitmap, and many phones stop the background work that would redraw it.
+  hasTimeline: false,
   listTargets: async () => (await listWidgetInfos()).map(toWidgetTarget),
   drawWidgets,
   requestPlacement: (size) => requestPinWidget({ widgetName: PROVIDER_NAMES[size] }),

@@ -32,6 +32,7 @@ function drawWidgets(readContent: WidgetContentReader): Promise<void> {
 }
 
 export const iosWidgetHost: WidgetHost = {
+  hasTimeline: true,
   listTargets: () => Promise.resolve(SLOTS.map((widgetId) => ({ widgetId, size: null }))),
   drawWidgets,
   requestPlacement: null,
