@@ -1,4 +1,5 @@
 import { createMultibyteEncoder } from "@exodus/bytes/multi-byte.js";
+import { windows1252fromString } from "@exodus/bytes/single-byte.js";
 import { getCueText, parseCues } from "./cues.ts";
 
 const SRT =
@@ -54,11 +55,14 @@ describe("parseCues", () => {
     expect(cues[0].text).toBe(text);
   });
 
-  test("reads Windows-1252", async () => {
-    const [cue] = await parseCues(Buffer.from(createSrtCue("It\x92s a caf\xe9"), "latin1"));
+  test.each(["It’s a café", "Café au lait", "“Don’t wait for me…”", "Não há informação"])(
+    "reads the Windows-1252 text %s",
+    async (text) => {
+      const [cue] = await parseCues(windows1252fromString(createSrtCue(text)));
 
-    expect(cue.text).toBe("It’s a café");
-  });
+      expect(cue.text).toBe(text);
+    },
+  );
 
   test("reads every cue of a file that is decoded in several chunks", async () => {
     const text = "我们今天晚上一起吃饭".repeat(10);

@@ -3,8 +3,9 @@ import { analyse } from "chardet";
 import { maxBy, range } from "es-toolkit";
 import { mapInTimeSlices } from "../../../lib/timeSlices.ts";
 
-/** By chardet's names. The first wins a tie, which ten or fewer Chinese characters produce. */
-const MULTIBYTE_ENCODINGS = [
+/** By chardet's names. The earlier wins a tie, which ten or fewer Chinese characters produce. */
+const SUPPORTED_ENCODINGS = [
+  "windows-1252",
   "UTF-8",
   "UTF-16LE",
   "UTF-16BE",
@@ -13,27 +14,24 @@ const MULTIBYTE_ENCODINGS = [
   "Shift_JIS",
   "EUC-KR",
 ] as const;
-/** The second byte of a GBK or Big5 character can be in the ASCII range. */
-const MULTIBYTE_RUN_PATTERN = /[\x80-\xff]{2}(?:.?[\x80-\xff])*.?/g;
+const NON_ASCII_WORD_PATTERN = /[A-Za-z]{0,8}[\x80-\xff][!-\xff]*\s?/g;
 const SAMPLE_BYTES = 1_024;
 const CHUNK_BYTES = 16 * 1_024;
 
-/** chardet is slow on a whole file, where timestamps and English also outweigh the Chinese. */
-function getMultibyteSample(bytes: Uint8Array): Uint8Array {
+/** chardet is slow on a whole file, and ASCII words read the same in every encoding. */
+function getSample(bytes: Uint8Array): Uint8Array {
   let sample = "";
-  for (const [run] of isomorphicDecode(bytes).matchAll(MULTIBYTE_RUN_PATTERN)) {
-    sample += `${run}\n`;
+  for (const [word] of isomorphicDecode(bytes).matchAll(NON_ASCII_WORD_PATTERN)) {
+    sample += word;
     if (sample.length >= SAMPLE_BYTES) break;
   }
   return isomorphicEncode(sample.slice(0, SAMPLE_BYTES));
 }
 
 function detectEncoding(bytes: Uint8Array): string {
-  const sample = getMultibyteSample(bytes);
-  if (sample.length === 0) return "windows-1252";
-  const matches = analyse(sample);
+  const matches = analyse(getSample(bytes));
   return maxBy(
-    MULTIBYTE_ENCODINGS,
+    SUPPORTED_ENCODINGS,
     (encoding) => matches.find(({ name }) => name === encoding)?.confidence ?? 0,
   );
 }
