@@ -7,12 +7,16 @@ import {
   type ReceiverStatus,
 } from "./receiver.ts";
 
-/** At one poll per second, this outlasts a 25 s disk spin-up. */
-const START_POLL_LIMIT = 35;
-/** A receiver that reports no position has started once it is playing after this many polls. */
-const POSITIONLESS_START_POLL_COUNT = 3;
-/** A clip up to this long can end before two polls see its position advance. */
-const SHORT_CLIP_DURATION_SEC = 4;
+/** Until playback starts, polls are this many times as frequent, so that one sees a short clip. */
+const START_POLL_RATE = 4;
+/** Outlasts a 25 s disk spin-up. */
+const START_POLL_LIMIT = 35 * START_POLL_RATE;
+/** Without a moving position, a state counts only after this many polls in a row. */
+const STABLE_STATE_POLL_COUNT = 2 * START_POLL_RATE;
+/** A clip up to this long can end before the receiver's position advances. */
+const MAX_SHORT_CLIP_SEC = 2;
+/** That length of 4K video from a phone. */
+const MAX_SHORT_CLIP_BYTES = 12 * 1024 * 1024;
 const SEEK_POLL_LIMIT = 8;
 const FAILED_POLL_LIMIT = 3;
 /** The last poll of a short clip can be below 95%. */
@@ -35,10 +39,6 @@ export interface CastPlaybackOptions {
   onSeekFailure: () => void;
 }
 
-function isShortClip({ durationSec }: ReceiverStatus): boolean {
-  return durationSec !== null && durationSec > 0 && durationSec <= SHORT_CLIP_DURATION_SEC;
-}
-
 /** Plays one file on a receiver and follows it by polling. */
 export class CastPlayback {
   private readonly options: CastPlaybackOptions;
@@ -55,9 +55,10 @@ export class CastPlayback {
 
   /** Resolves when the receiver stops playing the file. Rejects when `signal` aborts. */
   async run(): Promise<CastOutcome> {
-    const { connection, media, startSec } = this.options;
+    const { connection, media, startSec, pollIntervalMs } = this.options;
     await connection.load(media);
     let status = await this.waitForStart();
+    if (status.state === "stopped") return "finished";
     this.updateProgress({ ...this.getTimes(status), positionSec: startSec });
     // A receiver acknowledges an earlier seek and ignores it.
     if (startSec > 0) await this.seek(startSec);
@@ -72,7 +73,7 @@ export class CastPlayback {
       } else {
         this.updateProgress({ state: status.state, ...this.getTimes(status) });
       }
-      status = await this.pollStatus();
+      status = await this.pollStatus(pollIntervalMs);
     }
     return "interrupted";
   }
@@ -140,27 +141,44 @@ export class CastPlayback {
     return false;
   }
 
-  /** A receiver also reports `playing` after a failed load, so only a moving position counts. */
+  /** A stopped receiver can report no duration, so the size tells a clip from a refused film. */
+  private isShortClip({ durationSec }: ReceiverStatus): boolean {
+    const isSmall = this.options.media.sizeBytes <= MAX_SHORT_CLIP_BYTES;
+    return isSmall && (durationSec ?? 0) <= MAX_SHORT_CLIP_SEC;
+  }
+
+  /**
+   * After a failed load, a receiver reports `playing` with the previous file's duration, so only a
+   * moving position counts. Returns a `stopped` status for a short clip that has ended already.
+   */
   private async waitForStart(): Promise<ReceiverStatus> {
-    let previousPositionSec = Infinity;
-    for (let pollCount = 1; pollCount <= START_POLL_LIMIT; pollCount += 1) {
-      const status = await this.pollStatus();
-      if (status.state !== "playing" || this.isOtherMedia(status)) continue;
-      const hasStarted =
-        status.positionSec === null
-          ? pollCount >= POSITIONLESS_START_POLL_COUNT
-          : status.positionSec > previousPositionSec;
-      if (hasStarted || isShortClip(status)) return status;
-      previousPositionSec = status.positionSec ?? Infinity;
+    let lastPlayingStatus: ReceiverStatus | undefined;
+    let previousState: ReceiverStatus["state"] | undefined;
+    let sameStateCount = 0;
+    for (let pollCount = 0; pollCount < START_POLL_LIMIT; pollCount += 1) {
+      const status = await this.pollStatus(this.options.pollIntervalMs / START_POLL_RATE);
+      if (this.isOtherMedia(status)) continue;
+      const { state, positionSec } = status;
+      sameStateCount = state === previousState ? sameStateCount + 1 : 1;
+      previousState = state;
+      const isStable = sameStateCount >= STABLE_STATE_POLL_COUNT;
+
+      if (state === "playing") {
+        const previousPositionSec = lastPlayingStatus?.positionSec ?? Infinity;
+        if (positionSec === null ? isStable : positionSec > previousPositionSec) return status;
+        lastPlayingStatus = status;
+      } else if (state === "stopped" && isStable && lastPlayingStatus && this.isShortClip(status)) {
+        return status;
+      }
     }
     throw new CastError("start_timeout", "The receiver's position did not advance");
   }
 
-  private async pollStatus(): Promise<ReceiverStatus> {
+  private async pollStatus(delayMs: number): Promise<ReceiverStatus> {
     const { connection, pollIntervalMs, signal } = this.options;
     let failedPollCount = 0;
     for (;;) {
-      await delay(pollIntervalMs, { signal });
+      await delay(failedPollCount > 0 ? pollIntervalMs : delayMs, { signal });
       const { commandCount } = this;
       try {
         const status = await connection.getStatus();

@@ -21,6 +21,7 @@ export async function publishFile(
     url: `${await route.getBaseUrl()}/${name}`,
     title: splitFileName(file.name).stem,
     mimeType,
+    sizeBytes: file.sizeBytes,
     revoke: route.close,
   };
 }

@@ -3,6 +3,7 @@ export interface ReceiverMedia {
   url: string;
   title: string;
   mimeType: string;
+  sizeBytes: number;
 }
 
 export interface ReceiverStatus {
