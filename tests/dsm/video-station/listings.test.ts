@@ -133,6 +133,14 @@ describe("findVideoFile", () => {
     });
   });
 
+  test("finds a TV recording, whose library is not listed", async () => {
+    const { client } = await startVideoStation([
+      { nasPath: "/video/a.ts", libraryType: "tv_record" },
+    ]);
+
+    expect(await findVideoFile(client, "/video/a.ts")).toMatchObject({ path: "/video/a.ts" });
+  });
+
   test("returns null for a file that is not indexed", async () => {
     const { client, simulator } = await startVideoStation([{ nasPath: "/video/a.mp4" }]);
     writeVideoFiles(simulator, ["/video/b.mp4"]);

@@ -13,6 +13,8 @@ import { SAMPLE_HLS_DIRECTORY, startVideoStation } from "../../support/videoLibr
 
 const DTS_TRACK = { codec: "dts", language: "eng" };
 const OPEN_CALL = { api: "SYNO.VideoStation2.Streaming", method: "open" };
+/** A stream id starts with the MD5 of the real path. */
+const PATH_DIGEST = createHash("md5").update("/volume1/video/b.mkv").digest("hex");
 
 /** The neighbours' item ids and file ids overlap with those of the video under test. */
 async function startWithVideo(video = {}, support = {}) {
@@ -56,7 +58,19 @@ describe("openStream", () => {
 
     const stream = await openStream(client, source, "720p");
 
-    expect(stream.id).toContain(createHash("md5").update("/volume1/video/b.mkv").digest("hex"));
+    expect(stream.id).toContain(PATH_DIGEST);
+  });
+
+  test("looks the file up again when its id is no longer known", async () => {
+    const { client, source } = await startWithVideo();
+
+    const stream = await openStream(
+      client,
+      { ...source, file: { ...source.file, id: 99 } },
+      "720p",
+    );
+
+    expect(stream.id).toContain(PATH_DIGEST);
   });
 
   test("copies H.264 video for 1080p", async () => {

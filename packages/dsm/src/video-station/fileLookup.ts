@@ -12,7 +12,7 @@ import {
   toLibraryItem,
   type VideoFile,
 } from "./item.ts";
-import { DSM_LIBRARY_TYPES, type LibraryKey, listLibraries } from "./libraries.ts";
+import { DSM_LIBRARY_TYPES, listRawLibraries, type RawLibrary } from "./libraries.ts";
 import { listLibraryPage } from "./listings.ts";
 
 const DIRECTORY_PAGE_SIZE = 100;
@@ -40,9 +40,9 @@ const fileObjectSchema = z.object({
 
 function toIndexedFile(
   { id, path, additional }: z.infer<typeof fileObjectSchema>,
-  { type }: LibraryKey,
+  { type }: RawLibrary,
 ): IndexedVideoFile {
-  const itemType = type === "show" ? EPISODE_ITEM_TYPE : DSM_LIBRARY_TYPES[type];
+  const itemType = type === DSM_LIBRARY_TYPES.show ? EPISODE_ITEM_TYPE : type;
   const item = additional && toLibraryItem(additional.metadata, itemType);
   // The item lists all of its files: a movie in two parts has two.
   const file = item?.files.find((candidate) => candidate.id === id);
@@ -60,12 +60,12 @@ type DirectoryPage = z.infer<typeof directoryPageSchema>;
 
 function listLibraryDirectory(
   client: DsmClient,
-  { library, realPath, offset }: { library: LibraryKey; realPath: string; offset: number },
+  { library, realPath, offset }: { library: RawLibrary; realPath: string; offset: number },
   signal?: AbortSignal,
 ): Promise<DirectoryPage> {
   const parameters = {
     library_id: library.id,
-    type: DSM_LIBRARY_TYPES[library.type],
+    type: library.type,
     id: realPath,
     offset,
     limit: DIRECTORY_PAGE_SIZE,
@@ -91,7 +91,7 @@ function ignoreRefusal(error: unknown): undefined {
 
 async function findInDirectory(
   client: DsmClient,
-  library: LibraryKey,
+  library: RawLibrary,
   realPath: string,
   signal?: AbortSignal,
 ): Promise<IndexedVideoFile | undefined> {
@@ -107,11 +107,12 @@ async function findInDirectory(
 /** No directory listing of a home video library has been recorded, so it may not exist. */
 async function findInRecentHomeVideos(
   client: DsmClient,
-  library: LibraryKey,
+  { id, type }: RawLibrary,
   realPath: string,
   signal?: AbortSignal,
 ): Promise<IndexedVideoFile | undefined> {
-  if (library.type !== "homeVideo") return undefined;
+  if (type !== DSM_LIBRARY_TYPES.homeVideo) return undefined;
+  const library = { id, type: "homeVideo" } as const;
   const query = { library, sortKey: "added", offset: 0, limit: RECENT_HOME_VIDEO_COUNT } as const;
   const { items } = await listLibraryPage(client, query, signal);
   return items
@@ -121,7 +122,7 @@ async function findInRecentHomeVideos(
 
 /**
  * Returns the indexed file at a File Station path, or null when no library holds it. Video Station
- * has no lookup by path, so this lists the file's directory in each library.
+ * has no lookup by path, so this lists the file's directory in each library, hidden ones included.
  */
 export async function findVideoFile(
   client: DsmClient,
@@ -130,7 +131,7 @@ export async function findVideoFile(
 ): Promise<IndexedVideoFile | null> {
   const [{ realPath }, libraries] = await Promise.all([
     getFileDetails(client, path, signal),
-    listLibraries(client, signal),
+    listRawLibraries(client, signal),
   ]);
   if (realPath === null) return null;
   for (const library of libraries) {

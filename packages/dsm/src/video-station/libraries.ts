@@ -24,24 +24,30 @@ export interface VideoLibrary extends LibraryKey {
 
 const BUILT_IN_LIBRARY_ID = 0;
 
-const librariesSchema = z.object({
-  libraries: createListSchema(
-    z.object({
-      id: z.number(),
-      type: z.string(),
-      title: z.string(),
-      visible: z.boolean().default(true),
-    }),
-  ),
+const rawLibrarySchema = z.object({
+  id: z.number(),
+  type: z.string(),
+  title: z.string(),
+  visible: z.boolean().default(true),
 });
+export type RawLibrary = z.infer<typeof rawLibrarySchema>;
+
+const librariesSchema = z.object({ libraries: createListSchema(rawLibrarySchema) });
+
+export async function listRawLibraries(
+  client: DsmClient,
+  signal?: AbortSignal,
+): Promise<RawLibrary[]> {
+  const request = { api: "SYNO.VideoStation.Library", version: 2, method: "list", signal };
+  return (await client.sendReadRequest(request, librariesSchema)).libraries;
+}
 
 /** Omits hidden libraries, and TV recordings, which need a USB tuner. */
 export async function listLibraries(
   client: DsmClient,
   signal?: AbortSignal,
 ): Promise<VideoLibrary[]> {
-  const request = { api: "SYNO.VideoStation.Library", version: 2, method: "list", signal };
-  const { libraries } = await client.sendReadRequest(request, librariesSchema);
+  const libraries = await listRawLibraries(client, signal);
   return libraries.flatMap(({ id, type: dsmType, title, visible }) => {
     const type = LIBRARY_TYPES.find((candidate) => DSM_LIBRARY_TYPES[candidate] === dsmType);
     return type && visible ? { id, type, title: id === BUILT_IN_LIBRARY_ID ? null : title } : [];

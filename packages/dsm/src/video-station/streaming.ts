@@ -10,6 +10,7 @@ import {
   listAudioTracks,
   selectAudioTrack,
 } from "./audioTracks.ts";
+import { findVideoFile } from "./fileLookup.ts";
 import {
   getStreamProfiles,
   type StreamProfile,
@@ -22,6 +23,7 @@ const OPEN_CALL = { api: "SYNO.VideoStation2.Streaming", version: 1, method: "op
 const STREAM_CALL = { api: "SYNO.VideoStation.Streaming", version: 1, method: "stream" };
 const CLOSE_CALL = { ...STREAM_CALL, method: "close" };
 
+const UNKNOWN_FILE_ERROR = 1101;
 const UNSUPPORTED_CODEC_ERROR = 1204;
 const UNSUPPORTED_HEVC_ERROR = 1211;
 
@@ -71,11 +73,11 @@ function getRefusal(errorNumbers: number[], track: AudioTrack | undefined): Stre
   return { reason: "other", errorNumber: errorNumbers[0] ?? null };
 }
 
-/**
- * Opens an HLS stream, or throws `StreamRefusedError`. It takes no signal: an aborted call would
- * leave a stream open that the caller cannot close.
- */
-export async function openStream(
+function isUnknownFile(error: unknown): boolean {
+  return isRefusal(error) && error.errorNumber === UNKNOWN_FILE_ERROR;
+}
+
+async function openFirstAcceptedProfile(
   client: DsmClient,
   source: StreamSource,
   quality: StreamQuality,
@@ -90,11 +92,31 @@ export async function openStream(
     try {
       return await client.sendWriteRequest({ ...OPEN_CALL, parameters }, streamSchema);
     } catch (error) {
-      if (!isRefusal(error)) throw error;
+      if (!isRefusal(error) || isUnknownFile(error)) throw error;
       errorNumbers.push(error.errorNumber);
     }
   }
   throw new StreamRefusedError(getRefusal(errorNumbers, track));
+}
+
+/**
+ * Opens an HLS stream, or throws `StreamRefusedError`. It takes no signal: an aborted call would
+ * leave a stream open that the caller cannot close.
+ */
+export async function openStream(
+  client: DsmClient,
+  source: StreamSource,
+  quality: StreamQuality,
+): Promise<VideoStream> {
+  try {
+    return await openFirstAcceptedProfile(client, source, quality);
+  } catch (error) {
+    // The file has a new id when Video Station has indexed it again since the lookup.
+    const { path } = source.file;
+    const file = path !== null && isUnknownFile(error) ? await findVideoFile(client, path) : null;
+    if (!file) throw error;
+    return openFirstAcceptedProfile(client, { ...source, file }, quality);
+  }
 }
 
 /** Frees the transcoder. Most models run one transcode at a time. */
