@@ -138,7 +138,7 @@ describe("viewer", () => {
     await openPhoto(`${DAY}_5.jpg`);
 
     const previewUris = getImageUris().filter((uri) => uri.endsWith('size="xl"'));
-    expect(previewUris.map((uri) => /&id=(\d+)/.exec(uri)[1])).toEqual(["3", "4", "5", "6", "7"]);
+    expect(previewUris.map((uri) => /&id=(\d+)/.exec(uri)[1])).toEqual(["4", "5", "6", "7", "8"]);
   });
 
   test.each([

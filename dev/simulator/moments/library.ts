@@ -11,20 +11,23 @@ import { DAY_MS } from "../units.ts";
 import type { ParameterReader } from "../webapi/parameters.ts";
 
 const MAX_PAGE_SIZE = 5000;
+const FIRST_UNIT_ID = 2;
 const VIDEO_QUALITY = "medium";
 
 interface Entry {
   /** Starts at 1 in each library, so the personal and shared libraries overlap. */
   id: number;
+  /** The next entry's `id`, so confusing the two shows the wrong photo. */
+  unitId: number;
   item: PhotoItem;
 }
 
-function getCacheKey({ id, item }: Entry): string {
-  return `${id}_${item.capturedAtSec}`;
+function getCacheKey({ unitId, item }: Entry): string {
+  return `${unitId}_${item.capturedAtSec}`;
 }
 
 function describeEntry(entry: Entry, additionalKeys: string[]): object {
-  const { id, item } = entry;
+  const { id, unitId, item } = entry;
   const status = item.thumbnailPath ? "ready" : "broken";
   const durationMs = Math.round((item.options.durationSec ?? 0) * 1000);
   const additional = {
@@ -36,7 +39,7 @@ function describeEntry(entry: Entry, additionalKeys: string[]): object {
       m: status,
       preview: "broken",
       sm: status,
-      unit_id: id,
+      unit_id: unitId,
       xl: status,
     },
     video_convert:
@@ -79,7 +82,11 @@ export class MomentsLibrary {
   private readonly days: object[];
 
   constructor(itemsNewestFirst: PhotoItem[]) {
-    this.entries = itemsNewestFirst.map((item, index) => ({ id: index + 1, item }));
+    this.entries = itemsNewestFirst.map((item, index) => ({
+      id: index + 1,
+      unitId: index + FIRST_UNIT_ID,
+      item,
+    }));
     this.days = countItemsByDay(itemsNewestFirst);
   }
 
@@ -107,7 +114,7 @@ export class MomentsLibrary {
     parameters.getEnum("type", ["unit"]);
     parameters.getEnum("size", ["sm", "m", "xl"]);
     const cacheKey = parameters.getString("cache_key");
-    const entry = this.entries[parameters.getNumber("id") - 1];
+    const entry = this.entries[parameters.getNumber("id") - FIRST_UNIT_ID];
     const filePath = entry && getCacheKey(entry) === cacheKey ? entry.item.thumbnailPath : null;
     return filePath ? { filePath } : createErrorPage(404);
   }

@@ -82,11 +82,12 @@ test("an unknown item type is a still image", async () => {
   expect(photo).toMatchObject({ isVideo: false, targets: { videos: [] } });
 });
 
-test("a video prefers its converted stream to the original", async () => {
+test("a video prefers its converted stream, by item id and by unit id, to the original", async () => {
   const { photo } = await listSinglePhoto(createPhotoItem("a.mov", CAPTURED_AT, { type: "video" }));
 
   expect(photo.targets.videos).toEqual([
-    { fileName: "stream.mp4", target: expect.stringContaining("SYNO.Photo.Streaming") },
+    { fileName: "stream.mp4", target: expect.stringContaining("id=1&type=%22item%22") },
+    { fileName: "stream.mp4", target: expect.stringContaining("id=2&type=%22unit%22") },
     { fileName: "a.mov", target: photo.targets.original },
   ]);
 });

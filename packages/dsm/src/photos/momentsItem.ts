@@ -1,7 +1,8 @@
+import { uniqBy } from "es-toolkit";
 import { z } from "zod";
 import type { DsmClient } from "../client.ts";
 import { optionalNumericSchema } from "../schemas.ts";
-import type { MomentsLibraryId, Photo, PhotoTargets } from "./library.ts";
+import type { MomentsLibraryId, Photo, PhotoTargets, VideoTarget } from "./library.ts";
 
 export const MOMENTS_API_PREFIXES = { personal: "SYNO.Photo", shared: "SYNO.PhotoTeam" };
 
@@ -32,6 +33,26 @@ export const momentsItemSchema = z.object({
 });
 export type MomentsItem = z.infer<typeof momentsItemSchema>;
 
+/** The two ids are equal in every recording, so it is unknown which one `Streaming` takes. */
+function getStreamTargets(client: DsmClient, apiPrefix: string, item: MomentsItem): VideoTarget[] {
+  const api = `${apiPrefix}.Streaming`;
+  const quality = item.additional?.video_convert[0]?.quality;
+  if (quality === undefined || !client.hasApi(api, 1)) return [];
+  const references = [
+    { id: item.id, type: "item" },
+    { id: item.additional?.thumbnail?.unit_id ?? item.id, type: "unit" },
+  ];
+  return uniqBy(references, ({ id }) => id).map((reference) => ({
+    target: client.getRequestTarget({
+      api,
+      version: 1,
+      method: "streaming",
+      parameters: { ...reference, quality, use_mov: true },
+    }),
+    fileName: "stream.mp4",
+  }));
+}
+
 function getTargets(client: DsmClient, apiPrefix: string, item: MomentsItem): PhotoTargets {
   const thumbnail = item.additional?.thumbnail;
 
@@ -46,33 +67,24 @@ function getTargets(client: DsmClient, apiPrefix: string, item: MomentsItem): Ph
     });
   }
 
-  function getStreamTarget(quality: string): string {
-    return client.getRequestTarget({
-      api: `${apiPrefix}.Streaming`,
-      version: 1,
-      method: "streaming",
-      parameters: { id: item.id, type: "item", quality, use_mov: true },
-    });
-  }
-
   const original = client.getRequestTarget({
     api: `${apiPrefix}.Browse.Item`,
     version: 2,
     method: "download",
     parameters: { id: [item.id], force_download: true, is_folder: false },
   });
-  const conversion = item.additional?.video_convert[0];
-  const streams =
-    conversion && client.hasApi(`${apiPrefix}.Streaming`, 1)
-      ? [{ target: getStreamTarget(conversion.quality), fileName: "stream.mp4" }]
-      : [];
 
   return {
     thumbnail: getThumbnailTarget(["sm", "xl"]),
     preview: getThumbnailTarget(["xl"]),
     original,
     videos:
-      item.type === "video" ? [...streams, { target: original, fileName: item.filename }] : [],
+      item.type === "video"
+        ? [
+            ...getStreamTargets(client, apiPrefix, item),
+            { target: original, fileName: item.filename },
+          ]
+        : [],
   };
 }
 
