@@ -1,4 +1,4 @@
-import { MEMBER_ACCOUNT } from "@homebay/dev/simulator/accounts.ts";
+import { ADMIN_ACCOUNT, MEMBER_ACCOUNT } from "@homebay/dev/simulator/accounts.ts";
 import { signOut } from "@homebay/mobile/src/api/signOut.ts";
 import { getConnectionStatus } from "@homebay/mobile/src/stores/connectionStatus.ts";
 import { findSession } from "@homebay/mobile/src/stores/sessions.ts";
@@ -32,7 +32,7 @@ async function launchSignedIn(options = {}) {
 async function launchWithSeparateOrigin() {
   const photoStation = await startTestSimulator(SIMULATOR_OPTIONS);
   await photoStation.replaceCertificate();
-  const { server } = await launchPhotosTab({ simulatorOptions: { packages: [] } });
+  const { server } = await launchPhotosTab({ simulatorOptions: SIMULATOR_OPTIONS });
   await submitPhotoStationForm(photoStation.photoStationPort);
   return { photoStation, server };
 }
@@ -45,6 +45,12 @@ function expectDsmSessionOnline(server) {
   expect(findSession(server.id)).toBeDefined();
   expect(getConnectionStatus(server.id)).toEqual({ state: "online" });
 }
+
+test("before the first sign-in, an installed Photo Station is not reported as missing", async () => {
+  await launchPhotosTab({ simulatorOptions: SIMULATOR_OPTIONS });
+
+  expect(await screen.findByText("Photo Station 未登录")).toBeVisible();
+});
 
 test("the password is never stored, and only the keystore holds the token", async () => {
   const { services, simulator } = await launchSignedIn({ isBiometricUnlockEnabled: true });
@@ -113,12 +119,15 @@ test("signing out of Photo Station clears the cached thumbnails", async () => {
 });
 
 test("a port without Photo Station never receives the password", async () => {
-  const { simulator } = await launchPhotosTab({ simulatorOptions: { packages: [] } });
+  const { simulator } = await launchPhotosTab({
+    simulatorOptions: { packages: [] },
+    account: MEMBER_ACCOUNT,
+  });
 
-  await submitPhotoStationForm(simulator.port);
+  await submitPhotoStationForm(simulator.port, ADMIN_ACCOUNT);
 
   expect(await screen.findByText(/此端口上没有 Photo Station/)).toBeVisible();
-  expect(JSON.stringify(simulator.requests)).not.toContain(MEMBER_ACCOUNT.password);
+  expect(JSON.stringify(simulator.requests)).not.toContain(ADMIN_ACCOUNT.password);
 });
 
 test("nothing is sent before another certificate is trusted", async () => {

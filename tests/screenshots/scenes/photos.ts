@@ -1,4 +1,4 @@
-import { ADMIN_ACCOUNT } from "@homebay/dev/simulator/accounts.ts";
+import { ADMIN_ACCOUNT, MEMBER_ACCOUNT } from "@homebay/dev/simulator/accounts.ts";
 import { createFailure } from "@homebay/dev/simulator/index.ts";
 import { clickButton, fillField, waitForText } from "../../support/browser/flows.ts";
 import { openPhotosTab } from "../../support/browser/photoFlows.ts";
@@ -75,7 +75,8 @@ async function capturePhotoStation({ openPhone, saveScreenshots }: SceneContext)
   const phone = await openPhone({ packages: ["PhotoStation"], photoStation: { items: [] } });
   const { page, simulator } = phone;
   await openPhotosTab(phone);
-  await saveScreenshots(page, "photos-not-installed");
+  await waitForText(page, "Photo Station 未登录");
+  await saveScreenshots(page, "photos-station-signed-out");
 
   await clickButton(page, "登录 Photo Station");
   await fillField(page, "端口", String(simulator.photoStationPort));
@@ -92,8 +93,19 @@ async function capturePhotoStation({ openPhone, saveScreenshots }: SceneContext)
   await saveScreenshots(page, "photos-station-account");
 }
 
+async function captureWithoutPackage({ openPhone, saveScreenshots }: SceneContext) {
+  const accounts = { "photos-not-installed": ADMIN_ACCOUNT, "photos-no-moments": MEMBER_ACCOUNT };
+  for (const [name, account] of Object.entries(accounts)) {
+    const phone = await openPhone({ packages: [] });
+    await openPhotosTab(phone, { account });
+    await waitForText(phone.page, "未安装照片套件");
+    await saveScreenshots(phone.page, name);
+  }
+}
+
 export default async function capturePhotos(context: SceneContext) {
   await captureTimeline(context);
   await captureFailures(context);
   await capturePhotoStation(context);
+  await captureWithoutPackage(context);
 }

@@ -48,6 +48,19 @@ function getListCall(client: DsmClient, api: string): DsmRequest {
   return { api, method: "list", version: client.hasApi(api, 2) ? 2 : 1 };
 }
 
+/** Needs an administrator. */
+export async function listInstalledPackages(
+  client: DsmClient,
+  signal?: AbortSignal,
+): Promise<z.infer<typeof installedListSchema>["packages"]> {
+  const request = {
+    ...getListCall(client, "SYNO.Core.Package"),
+    parameters: { additional: ["install_type"] },
+    signal,
+  };
+  return (await client.sendReadRequest(request, installedListSchema)).packages;
+}
+
 /**
  * Compares the installed packages with the vendor's catalog; community sources are not checked.
  * Rejects when the NAS cannot load the catalog, which needs internet access.
@@ -56,22 +69,17 @@ export async function listPackageUpdates(
   client: DsmClient,
   signal?: AbortSignal,
 ): Promise<PackageUpdate[]> {
-  const installedRequest = {
-    ...getListCall(client, "SYNO.Core.Package"),
-    parameters: { additional: ["install_type"] },
-    signal,
-  };
   const catalogRequest = {
     ...getListCall(client, "SYNO.Core.Package.Server"),
     parameters: { blforcereload: false, blloadothers: false },
     signal,
   };
-  const [installedList, catalog] = await Promise.all([
-    client.sendReadRequest(installedRequest, installedListSchema),
+  const [installedPackages, catalog] = await Promise.all([
+    listInstalledPackages(client, signal),
     client.sendReadRequest(catalogRequest, catalogSchema),
   ]);
 
-  return installedList.packages.flatMap(({ id, name, version: installedVersion }) => {
+  return installedPackages.flatMap(({ id, name, version: installedVersion }) => {
     const catalogEntry = catalog.find((entry) => entry.id === id);
     if (!catalogEntry || !installedVersion) return [];
     if (!isNewerVersion(catalogEntry.version, installedVersion)) return [];

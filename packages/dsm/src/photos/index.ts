@@ -10,7 +10,7 @@ export type {
   VideoTarget,
 } from "./library.ts";
 export { createMomentsLibrary, hasMomentsLibrary } from "./moments.ts";
-export { createPhotoStationLibrary } from "./photoStation.ts";
+export { createPhotoStationLibrary, hasPhotoStationPackage } from "./photoStation.ts";
 export {
   encodePhotoStationToken,
   isPhotoStationInstalled,

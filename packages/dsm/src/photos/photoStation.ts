@@ -1,6 +1,8 @@
 import type { AxiosInstance } from "axios";
 import { z } from "zod";
+import type { DsmClient } from "../client.ts";
 import { hasDsmErrorCode } from "../errors.ts";
+import { listInstalledPackages } from "../manage/packageUpdates.ts";
 import { numericSchema } from "../schemas.ts";
 import type { PhotoCursor, PhotoLibrary, PhotoPage } from "./library.ts";
 import { assertLoggedIn } from "./photoStationAuth.ts";
@@ -8,6 +10,14 @@ import { photoStationItemSchema } from "./photoStationItem.ts";
 import { sendPhotoStationRequest } from "./photoStationRequest.ts";
 
 const itemListSchema = z.object({ total: numericSchema, items: z.array(photoStationItemSchema) });
+
+/** Needs an administrator: the API catalog, which any account may read, omits Photo Station. */
+export async function hasPhotoStationPackage(
+  client: DsmClient,
+  signal?: AbortSignal,
+): Promise<boolean> {
+  return (await listInstalledPackages(client, signal)).some(({ id }) => id === "PhotoStation");
+}
 
 /** `http` must add the token of `account` to each request. */
 export function createPhotoStationLibrary(http: AxiosInstance, account: string): PhotoLibrary {

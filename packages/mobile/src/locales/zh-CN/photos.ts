@@ -54,7 +54,11 @@ export const photos = {
     prompts: {
       notInstalled: {
         title: "未安装照片套件",
-        description: "请在套件中心安装 Moments。如果使用的是 Photo Station，需要单独登录",
+        description: "请在套件中心安装 Moments 或 Photo Station",
+      },
+      momentsMissing: {
+        title: "未安装照片套件 Moments",
+        description: "如果 NAS 上使用的是 Photo Station，登录后即可浏览照片",
       },
       signedOut: { title: "Photo Station 未登录", description: "登录后即可按日期浏览照片" },
       locked: { title: "Photo Station 已锁定", description: "使用指纹或面容解锁后即可浏览照片" },

@@ -1,3 +1,5 @@
+import { hasPhotoStationPackage } from "@homebay/dsm/photos";
+import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,11 +13,12 @@ import { EmptyPlaceholder } from "../../../components/ui/EmptyPlaceholder.tsx";
 import { ListGroup } from "../../../components/ui/ListGroup.tsx";
 import { ListRow } from "../../../components/ui/ListRow.tsx";
 import { ModalSheet } from "../../../components/ui/ModalSheet.tsx";
+import { QueryFallback } from "../../../components/ui/QueryFallback.tsx";
 import { useNasSession, useSignedInServer } from "../../../hooks/useNasSession.ts";
 import { useSingleMutation } from "../../../hooks/useSingleMutation.ts";
 import { useRecord } from "../../../stores/storedRecord.ts";
 import { LibraryTimeline } from "../timeline/LibraryTimeline.tsx";
-import { usePhotoStationState } from "./photoStationSession.ts";
+import { type PhotoStationEndReason, usePhotoStationState } from "./photoStationSession.ts";
 import { getPhotoStationRecord, unlockPhotoStation } from "./photoStationSignIn.ts";
 
 function openSignInScreen(): void {
@@ -78,11 +81,53 @@ function UnlockPrompt(): ReactNode {
   );
 }
 
-/** The photos of a NAS without Moments. DSM does not tell whether Photo Station is installed. */
+type PromptName = "notInstalled" | "momentsMissing" | PhotoStationEndReason;
+
+function SignInPrompt({ name }: { name: PromptName }): ReactNode {
+  const { t } = useTranslation();
+  const isKnownInstalled = name !== "notInstalled" && name !== "momentsMissing";
+  const action = {
+    label: t("photos.photoStation.signIn"),
+    variant: isKnownInstalled ? "accent" : "outline",
+    requiresConnection: true,
+    onPress: openSignInScreen,
+  } as const;
+
+  return (
+    <ScrollContent>
+      <EmptyPlaceholder
+        icon={isKnownInstalled ? LockLine : ImageLine}
+        title={t(`photos.photoStation.prompts.${name}.title`)}
+        description={t(`photos.photoStation.prompts.${name}.description`)}
+        action={name === "notInstalled" ? undefined : action}
+      />
+    </ScrollContent>
+  );
+}
+
+/** DSM tells only an administrator whether Photo Station is installed. */
+function FirstUsePrompt(): ReactNode {
+  const { serverId, account, client, isAdmin } = useNasSession();
+  const {
+    data: isInstalled,
+    isLoading,
+    refetch,
+  } = useQuery({
+    queryKey: [serverId, account, "photos", "hasPhotoStation"],
+    queryFn: ({ signal }) => hasPhotoStationPackage(client, signal),
+    enabled: isAdmin,
+  });
+
+  if (isLoading) return <QueryFallback error={null} onRetry={refetch} />;
+  if (isInstalled === undefined) return <SignInPrompt name="momentsMissing" />;
+  return <SignInPrompt name={isInstalled ? "signedOut" : "notInstalled"} />;
+}
+
+/** The photos of a NAS without Moments. */
 export function PhotoStationSection(): ReactNode {
   const { t } = useTranslation();
   const state = usePhotoStationState();
-  const isInstalled = useRecord(getPhotoStationRecord(useNasSession())) !== null;
+  const hasConnected = useRecord(getPhotoStationRecord(useNasSession())) !== null;
   const hasSavedToken = useHasSavedSecret(useSignedInServer(), "photoStation");
 
   if (state?.status === "signedIn") {
@@ -92,22 +137,7 @@ export function PhotoStationSection(): ReactNode {
       </LibraryTimeline>
     );
   }
-  if (!state && hasSavedToken) return <UnlockPrompt />;
-
-  const prompt = state?.status ?? (isInstalled ? "signedOut" : "notInstalled");
-  return (
-    <ScrollContent>
-      <EmptyPlaceholder
-        icon={isInstalled ? LockLine : ImageLine}
-        title={t(`photos.photoStation.prompts.${prompt}.title`)}
-        description={t(`photos.photoStation.prompts.${prompt}.description`)}
-        action={{
-          label: t("photos.photoStation.signIn"),
-          variant: isInstalled ? "accent" : "outline",
-          requiresConnection: true,
-          onPress: openSignInScreen,
-        }}
-      />
-    </ScrollContent>
-  );
+  if (state) return <SignInPrompt name={state.status} />;
+  if (hasSavedToken) return <UnlockPrompt />;
+  return hasConnected ? <SignInPrompt name="signedOut" /> : <FirstUsePrompt />;
 }

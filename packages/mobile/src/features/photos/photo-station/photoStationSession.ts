@@ -28,11 +28,11 @@ export interface PhotoStationSecret extends PhotoStationLogin {
   expiresAt: IsoDateTime;
 }
 
-type EndReason = "signedOut" | "expired" | "certificateChanged";
+export type PhotoStationEndReason = "signedOut" | "expired" | "certificateChanged";
 
 type PhotoStationState =
   | { status: "signedIn"; account: string; source: PhotoSource; signOut: () => Promise<void> }
-  | { status: EndReason };
+  | { status: PhotoStationEndReason };
 
 const photoStationState = defineSessionValue<PhotoStationState>();
 
@@ -59,7 +59,7 @@ export async function openPhotoStationSession(
   const controller = new AbortController();
   const { signal } = controller;
 
-  async function endSession(status: EndReason): Promise<void> {
+  async function endSession(status: PhotoStationEndReason): Promise<void> {
     if (signal.aborted) return;
     controller.abort();
     photoStationState.setValue(session, { status });
