@@ -22,7 +22,7 @@ function createPlayback() {
       events.on(name, listener);
       return { remove: () => events.off(name, listener) };
     },
-    async replaceAsync() {},
+    replaceAsync: async (source) => Object.assign(player, { source }),
   };
   const playback = new LocalPlayback(player, {
     async openSource({ quality, scope }) {
@@ -38,7 +38,7 @@ function createPlayback() {
 
   async function finishLoading() {
     await jest.advanceTimersByTimeAsync(1_000);
-    events.emit("sourceChange");
+    events.emit("sourceChange", { source: player.source });
     events.emit("statusChange", { status: "readyToPlay" });
   }
   return { playback, player, events, finishLoading, getOpenUris: () => [...openUris] };
@@ -85,19 +85,30 @@ test("late events of the previous source are ignored", async () => {
 });
 
 test("an error directly before the source change fails the new source", async () => {
-  const { playback, events } = createPlayback();
+  const { playback, player, events } = createPlayback();
   await jest.advanceTimersByTimeAsync(1_000);
 
   events.emit("statusChange", { status: "error" });
-  events.emit("sourceChange");
+  events.emit("sourceChange", { source: player.source });
 
   expect(playback.store.getState().failure).toEqual({ cause: "unplayable" });
+});
+
+test("the failed load of the previous source does not fail the new one", async () => {
+  const { playback, player, events } = createPlayback();
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  events.emit("statusChange", { status: "error" });
+  events.emit("sourceChange", { source: { uri: "previous" } });
+  events.emit("sourceChange", { source: player.source });
+
+  expect(playback.store.getState().failure).toBeNull();
 });
 
 test("a seek that the player dropped while loading is repeated", async () => {
   const { player, events } = createPlayback();
   await jest.advanceTimersByTimeAsync(1_000);
-  events.emit("sourceChange");
+  events.emit("sourceChange", { source: player.source });
 
   player.currentTime = 0;
   events.emit("statusChange", { status: "readyToPlay" });

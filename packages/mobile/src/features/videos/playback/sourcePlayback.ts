@@ -1,4 +1,4 @@
-import type { VideoPlayer, VideoPlayerStatus } from "expo-video";
+import type { VideoPlayer, VideoPlayerStatus, VideoSource } from "expo-video";
 import type { WatchProgress } from "../../../lib/watchProgress.ts";
 import type { MediaSource } from "./mediaSource.ts";
 
@@ -43,7 +43,7 @@ export class SourcePlayback {
     this.source = source;
     this.options = options;
     this.subscriptions = [
-      player.addListener("sourceChange", () => this.handleSourceChange()),
+      player.addListener("sourceChange", ({ source }) => this.handleSourceChange(source)),
       player.addListener("statusChange", ({ status }) => this.handleStatus(status)),
       player.addListener("playingChange", ({ isPlaying }) => this.handlePlayingChange(isPlaying)),
       player.addListener("timeUpdate", () => this.handleTimeUpdate()),
@@ -90,7 +90,13 @@ export class SourcePlayback {
     return durationSec ? { positionSec: currentTime + offsetSec, durationSec } : {};
   }
 
-  private handleSourceChange(): void {
+  private handleSourceChange(playerSource: VideoSource): void {
+    // iOS can still install the previous source, which was loading or which it reloaded by itself.
+    const uri = typeof playerSource === "object" ? playerSource?.uri : undefined;
+    if (uri && uri !== this.source.uri) {
+      this.statusBeforeSourceChange = null;
+      return;
+    }
     this.phase = "preparing";
     // iOS reports an item that has already failed just before it reports the item itself.
     if (this.statusBeforeSourceChange === "error") {
