@@ -16,6 +16,7 @@ import { useSingleMutation } from "../../hooks/useSingleMutation.ts";
 import { useThemeColor } from "../../theme/colors.ts";
 import { useActiveCast } from "./activeCast.ts";
 import { getCastErrorMessage, isWifiUnavailable } from "./castErrorMessage.ts";
+import { GoogleCastDiscovery } from "./google-cast/GoogleCastDiscovery.tsx";
 import type { Receiver } from "./receiver.ts";
 import { TvAddressForm } from "./TvAddressForm.tsx";
 import { useReceivers } from "./useReceivers.ts";
@@ -121,6 +122,7 @@ export function CastSheet(props: CastSheetProps): ReactNode {
   const { t } = useTranslation();
   return (
     <ModalSheet title={t("casting.title")} onClose={props.onClose}>
+      <GoogleCastDiscovery />
       <ReceiverList {...props} />
     </ModalSheet>
   );

@@ -1,6 +1,5 @@
 import { useQueries, useQuery } from "@tanstack/react-query";
 import { uniq, uniqBy } from "es-toolkit";
-import Constants from "expo-constants";
 import { createProxyHttp } from "../../api/proxyHttp.ts";
 import { openRoute } from "../../api/proxyRoutes.ts";
 import { queryClient } from "../../api/queryClient.ts";
@@ -11,6 +10,7 @@ import { defineServerRecord, updateRecord, useRecord } from "../../stores/stored
 import { resolveDlnaReceivers } from "./dlna/discovery.ts";
 import type { OpenRendererRoute } from "./dlna/rendererRoute.ts";
 import { createSsdpSearch, SSDP_MULTICAST_ADDRESS } from "./dlna/ssdp.ts";
+import { isGoogleCastEnabled } from "./google-cast/GoogleCastDiscovery.tsx";
 import type { Receiver } from "./receiver.ts";
 
 const MAX_REPLY_DELAY_SEC = 2;
@@ -78,7 +78,7 @@ export function useReceivers(session: NasSession): ReceiverSearch {
     queryKey: getSearchKey(session, "googleCast"),
     queryFn: searchGoogleCastReceivers,
     refetchInterval: GOOGLE_CAST_POLL_INTERVAL_MS,
-    enabled: Constants.expoConfig?.extra?.isGoogleCastEnabled === true,
+    enabled: isGoogleCastEnabled(),
   });
   const receivers = [...dlnaSearches, googleCastSearch].flatMap((search) => search.data ?? []);
 

@@ -99,7 +99,7 @@ async function connectToDevice(deviceId: string): Promise<ReceiverConnection> {
   };
 }
 
-/** The SDK searches for as long as the app is in the foreground. Speakers are left out. */
+/** Returns the devices that the SDK has found so far, except speakers. */
 export async function listGoogleCastReceivers(): Promise<Receiver[]> {
   const devices = await CastContext.getDiscoveryManager().getDevices();
   return devices
