@@ -110,7 +110,22 @@ async function captureWithoutVideoStation(context: SceneContext) {
   await saveScreenshots(page, "player-offline");
 }
 
+async function captureSubtitleError(context: SceneContext) {
+  const phone = await context.openPhone();
+  const { page, simulator } = phone;
+  writeNasFiles(simulator, { "/video/电视剧/山海之间/第1集.chs.srt": "not a subtitle" });
+  await connectAndSignIn(phone);
+  await openSampleShow(page);
+  await clickButton(page, "播放第 1 集");
+  await waitForPlaybackBeyond(page, 0);
+  await clickPlayerButton(page, "暂停");
+  await clickButton(page, "字幕");
+  await waitForText(page, "重试");
+  await saveBothOrientations(context, page, "player-subtitle-error");
+}
+
 export default async function captureVideos(context: SceneContext) {
   await captureWithVideoStation(context);
   await captureWithoutVideoStation(context);
+  await captureSubtitleError(context);
 }

@@ -5,27 +5,26 @@ import type { BrowserPhone } from "./session.ts";
 
 const STEP_COUNT = 12;
 const STEP_DURATION_SEC = 1 / 60;
-const IDLE_FRAME_COUNT = 20;
 
 type Point = [x: number, y: number];
 
-export async function openPhotosTab(phone: BrowserPhone) {
-  await connectAndSignIn(phone);
+export async function openPhotosTab(phone: BrowserPhone, signInOptions = {}) {
+  await connectAndSignIn(phone, signInOptions);
   await clickTab(phone.page, "媒体");
   await clickTab(phone.page, "照片");
 }
 
-/** Waits until the DOM stops changing. It counts frames, so it waits longer on a slow machine. */
-export function waitForIdlePage(page: Page) {
-  return page.evaluate(async (idleFrameCount) => {
-    let remainingFrameCount = idleFrameCount;
-    const observer = new MutationObserver(() => (remainingFrameCount = idleFrameCount));
-    observer.observe(document.body, { subtree: true, childList: true, attributes: true });
-    for (; remainingFrameCount > 0; remainingFrameCount -= 1) {
-      await new Promise(requestAnimationFrame);
+/** Sends both taps in one task, so the gesture's timers cannot fire between them. */
+export function doubleTap(page: Page, point: Point) {
+  return page.evaluate(([clientX, clientY]) => {
+    const target = document.elementFromPoint(clientX, clientY);
+    // Pointer 1 is the mouse, which can be captured without being down.
+    const pointer = { clientX, clientY, pointerId: 1, pointerType: "mouse", bubbles: true };
+    for (const type of ["pointerdown", "pointerup", "pointerdown", "pointerup"]) {
+      const buttons = type === "pointerdown" ? 1 : 0;
+      target.dispatchEvent(new PointerEvent(type, { ...pointer, buttons }));
     }
-    observer.disconnect();
-  }, IDLE_FRAME_COUNT);
+  }, point);
 }
 
 /**
@@ -55,5 +54,4 @@ export async function moveFingers(page: Page, ...strokes: { from: Point; to: Poi
     timestamp: getTimestamp(STEP_COUNT),
   });
   await devTools.detach();
-  await waitForIdlePage(page);
 }
