@@ -11,7 +11,7 @@ import type { SceneContext } from "../scene.ts";
 
 const MEGABYTE = 1024 ** 2;
 const LONG_NAME = "2026 年春节全家在外婆家门口拍的合影（修图后的最终版本）.jpg";
-const DIRECTORY_NAME = "Download/家里的 NAS/2026 年下载的照片和资料";
+const DIRECTORY_NAME = "2026 年从家里的 NAS 下载的照片和资料";
 const ARCHIVE_NAME = "装修资料.zip";
 
 async function uploadFiles(page, label, sizesByName) {

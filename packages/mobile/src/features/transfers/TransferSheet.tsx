@@ -62,7 +62,7 @@ function DownloadDirectoryRow(): ReactNode {
     <ListRow
       icon={FolderDownloadLine}
       label={t("transfers.list.downloadDirectory")}
-      value={directory.name}
+      description={directory.name}
       onPress={() => void chooseDownloadDirectory().catch(showErrorToast)}
     />
   );

@@ -23,6 +23,7 @@ export function TransferToolbar({ onRemove }: { onRemove: (ids: string[]) => voi
   const queue = useTransferQueue();
   const { activeCount, stoppedCount, doneCount, skippedCount } = useTransferCounts();
   const hasFinished = doneCount + skippedCount > 0;
+  if (activeCount + stoppedCount === 0 && !hasFinished) return null;
 
   return (
     <>

@@ -15,9 +15,9 @@ function hasErrorCode(error: unknown, code: string): boolean {
 
 async function pickDirectory(): Promise<{ uri: string; name: string } | null> {
   try {
-    const { uri, name: documentId } = await Directory.pickDirectoryAsync();
-    // A document ID has the form `primary:Download/Homebay`.
-    return { uri, name: documentId.slice(documentId.indexOf(":") + 1) };
+    const { uri, name } = await Directory.pickDirectoryAsync();
+    // A top-level directory is named like `primary:Documents`, and an SD card like `1A2B-3C4D:`.
+    return { uri, name: name.split(":").findLast(Boolean) ?? name };
   } catch (error) {
     if (hasErrorCode(error, "ERR_PICKER_CANCELLED")) return null;
     throw error;
