@@ -112,7 +112,7 @@ export const files = {
     separator: "，",
     reportTitle: "操作未全部完成",
     unknownItem: "无法确认结果，NAS 可能仍在处理，请稍后刷新查看",
-    partialTarget: "目的地的这一份可能不完整，请勿删除原位置的内容",
+    partialTarget: "目的地可能只有一部分内容，删除任何一份之前，请先核对两个位置",
     moreItems: "以及其他 {{amount}} 项",
     acknowledge: "知道了",
   },
