@@ -1,8 +1,23 @@
-import { readdirSync } from "node:fs";
+import { mkdirSync, readdirSync, writeFileSync } from "node:fs";
+import path from "node:path";
 import { createFailure } from "@homebay/dev/simulator/index.ts";
 import { createUpload } from "@homebay/mobile/src/features/transfers/queue/transfer.ts";
 import { listNasDirectory, readNasFile } from "../support/nasFiles.ts";
 import { startTestQueue, UPLOAD_CALL, waitUntil } from "./testQueue.ts";
+
+/** Queues a document of 10 bytes whose provider sends 4 of them, and all on a second request. */
+async function startWithTruncatedDocument() {
+  const phone = await startTestQueue();
+  const contents = ["0123", "0123456789"];
+  jest.spyOn(phone.localFiles, "moveFile").mockImplementation(async (_documentUri, targetUri) => {
+    mkdirSync(path.dirname(targetUri), { recursive: true });
+    writeFileSync(targetUri, contents.shift());
+  });
+  const file = { uri: "content://drive/document/7", name: "a.mp4", sizeBytes: 10, mtimeMs: null };
+  await phone.queue.add([createUpload("id", file, "files", "/photo")]);
+  await phone.waitUntilIdle();
+  return phone;
+}
 
 test("an upload that loses the NAS waits, and finishes after the reconnection", async () => {
   const phone = await startTestQueue();
@@ -98,6 +113,21 @@ test("another app's document is not copied onto a phone that it would fill", asy
   await phone.queue.add([createUpload("id", file, "gallery", "/photo")]);
 
   expect(phone.getTransfers()[0].errorMessage).toContain("手机存储空间不足");
+});
+
+test("a document that its provider cuts short is not uploaded", async () => {
+  const phone = await startWithTruncatedDocument();
+
+  expect(phone.getTransfers()[0].errorMessage).toContain("未能读取完整的文件");
+  expect(listNasDirectory(phone.simulator, "/photo")).toEqual([]);
+});
+
+test("a retry reads a truncated document again", async () => {
+  const phone = await startWithTruncatedDocument();
+
+  await phone.retryAll();
+
+  expect(readNasFile(phone.simulator, "/photo/a.mp4")).toBe("0123456789");
 });
 
 test("an upload that is cancelled and retried while it is staged is staged once", async () => {

@@ -75,7 +75,8 @@ export const transfers = {
   errors: {
     queueFull: "传输列表最多容纳 {{limit}} 项，请分批添加，或先清除未完成的任务",
     pickerFailed: "无法读取所选的文件，请确认它们已从云端下载，且手机有足够的空间",
-    sourceUnreadable: "无法读取手机上的文件，请重新选择",
+    sourceUnreadable: "无法读取此文件，请重新选择；若它在云盘中，请先下载到手机",
+    sourceIncomplete: "未能读取完整的文件；若它在云盘中，请先下载到手机",
     phoneFull: "手机存储空间不足，请清理后重试",
     downloadFailed: "连接中断，请重试；若仍失败，请确认此账号有下载权限",
     downloadIncomplete: "NAS 未返回完整的文件，请重试",

@@ -1,6 +1,7 @@
 import path from "node:path";
 import { focusManager } from "@tanstack/react-query";
 import { File, Paths } from "expo-file-system";
+import { copyAsync } from "expo-file-system/legacy";
 import { startActivityAsync } from "expo-intent-launcher";
 import { requestPermissionsAsync } from "expo-media-library";
 import { shareAsync } from "expo-sharing";
@@ -11,6 +12,7 @@ import { nativeFileTransport } from "./fileTransport.ts";
 import { nativeLocalFiles } from "./localFiles.ts";
 
 jest.mock("../../../modules/nas-proxy/index.ts", () => ({ excludeFromBackup: jest.fn() }));
+jest.mock("expo-file-system/legacy", () => ({ copyAsync: jest.fn() }));
 jest.mock("expo-intent-launcher", () => ({ startActivityAsync: jest.fn() }));
 jest.mock("expo-media-library", () => ({ requestPermissionsAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
@@ -62,6 +64,16 @@ describe("nativeLocalFiles", () => {
     await nativeLocalFiles.deleteFile(documentUri);
 
     expect(new File(documentUri).textSync()).toBe("photo");
+    expect(new File(targetUri).textSync()).toBe("photo");
+  });
+
+  test("streams a document whose plain copy comes out empty", async () => {
+    const pipeUri = writeFile("content://drive/document/8", "");
+    copyAsync.mockImplementation(async ({ to }) => writeFile(to, "photo"));
+    const targetUri = nativeLocalFiles.getStorageUri("pipe", "content");
+
+    await nativeLocalFiles.moveFile(pipeUri, targetUri);
+
     expect(new File(targetUri).textSync()).toBe("photo");
   });
 

@@ -1,5 +1,5 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system";
-import { getFreeDiskStorageAsync } from "expo-file-system/legacy";
+import { copyAsync, getFreeDiskStorageAsync } from "expo-file-system/legacy";
 import { excludeFromBackup } from "../../../modules/nas-proxy/index.ts";
 import { isForeignDocument, type LocalFiles } from "../localFiles.ts";
 
@@ -50,6 +50,9 @@ async function copyDocument(sourceUri: string, targetUri: string): Promise<void>
   const copy = new File(`${targetUri}.partial`);
   try {
     await new File(sourceUri).copy(copy, { overwrite: true });
+    // `copy` reads nothing from the pipe of a cloud drive. `copyAsync` does, but it is not the first
+    // choice because it occupies the one thread that most calls to Expo modules share.
+    if (copy.size === 0) await copyAsync({ from: sourceUri, to: copy.uri });
   } catch (error) {
     deleteIfOwned(copy);
     throw error;

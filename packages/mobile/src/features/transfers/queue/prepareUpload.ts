@@ -20,6 +20,11 @@ async function moveSource(
   }
 }
 
+/** A cloud drive's stream can end early without an error. Of an unknown size, 0 bytes are suspect. */
+function isTruncatedCopy({ sourceUri, bytesTotal }: Upload, sizeBytes: number): boolean {
+  return sourceUri !== null && isForeignDocument(sourceUri) && sizeBytes < (bytesTotal ?? 1);
+}
+
 /** Returns the size of the staged file. An earlier run may have moved it already. */
 async function stageFile({ services, staging }: QueueContext, upload: Upload): Promise<number> {
   const { localFiles } = services;
@@ -28,9 +33,10 @@ async function stageFile({ services, staging }: QueueContext, upload: Upload): P
     await moveSource(localFiles, upload.sourceUri, stagedUri, upload.bytesTotal ?? 0);
   }
   const sizeBytes = await localFiles.getSize(stagedUri);
-  // On Android, the copy of a document that its provider streams through a pipe comes out empty.
-  if (sizeBytes === null || (sizeBytes === 0 && upload.bytesTotal !== 0)) {
-    throw new TransferError("sourceUnreadable");
+  if (sizeBytes === null) throw new TransferError("sourceUnreadable");
+  if (isTruncatedCopy(upload, sizeBytes)) {
+    await localFiles.deleteFile(stagedUri);
+    throw new TransferError("sourceIncomplete");
   }
   return sizeBytes;
 }
