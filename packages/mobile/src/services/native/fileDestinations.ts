@@ -5,13 +5,10 @@ import { shareAsync } from "expo-sharing";
 import { PermissionsAndroid, Platform } from "react-native";
 import { excludeFromBackup } from "../../../modules/nas-proxy/index.ts";
 import type { FileDestinations } from "../fileDestinations.ts";
+import { hasErrorCode, moveToPickedDirectory } from "./pickedDirectory.ts";
 
 const ANDROID_11_API_LEVEL = 30;
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
-
-function hasErrorCode(error: unknown, code: string): boolean {
-  return (error as { code?: unknown }).code === code;
-}
 
 async function pickDirectory(): Promise<{ uri: string; name: string } | null> {
   try {
@@ -20,16 +17,6 @@ async function pickDirectory(): Promise<{ uri: string; name: string } | null> {
     return { uri, name: name.split(":").findLast(Boolean) ?? name };
   } catch (error) {
     if (hasErrorCode(error, "ERR_PICKER_CANCELLED")) return null;
-    throw error;
-  }
-}
-
-async function moveToAndroidDirectory(file: File, directory: Directory): Promise<string | null> {
-  try {
-    await file.move(directory);
-    return file.uri;
-  } catch (error) {
-    if (hasErrorCode(error, "ERR_DESTINATION_ALREADY_EXISTS")) return null;
     throw error;
   }
 }
@@ -48,7 +35,7 @@ async function moveToIosDirectory(file: File, directory: Directory): Promise<str
 }
 
 function moveToDirectory(fileUri: string, directoryUri: string): Promise<string | null> {
-  const moveFile = Platform.OS === "android" ? moveToAndroidDirectory : moveToIosDirectory;
+  const moveFile = Platform.OS === "android" ? moveToPickedDirectory : moveToIosDirectory;
   return moveFile(new File(fileUri), new Directory(directoryUri));
 }
 

@@ -1,6 +1,6 @@
 import path from "node:path";
 import { focusManager } from "@tanstack/react-query";
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { copyAsync } from "expo-file-system/legacy";
 import { startActivityAsync } from "expo-intent-launcher";
 import { requestPermissionsAsync } from "expo-media-library";
@@ -10,6 +10,7 @@ import { excludeFromBackup } from "../../../modules/nas-proxy/index.ts";
 import { nativeFileDestinations } from "./fileDestinations.ts";
 import { nativeFileTransport } from "./fileTransport.ts";
 import { nativeLocalFiles } from "./localFiles.ts";
+import { deleteInterruptedCopies, moveToPickedDirectory } from "./pickedDirectory.ts";
 
 jest.mock("../../../modules/nas-proxy/index.ts", () => ({ excludeFromBackup: jest.fn() }));
 jest.mock("expo-file-system/legacy", () => ({ copyAsync: jest.fn() }));
@@ -205,5 +206,60 @@ describe("nativeFileDestinations", () => {
       "android.intent.action.VIEW",
       { flags: 1 },
     ]);
+  });
+});
+
+describe("a picked directory on Android", () => {
+  /** Starts to move 10 bytes. The library writes `copiedContent` and then returns `result`. */
+  function startMove(name, copiedContent, result = new Promise(() => {})) {
+    const directory = new Directory(Paths.cache, `picked-${name}`);
+    directory.create();
+    const file = new File(writeFile(nativeLocalFiles.getCacheUri(name), "0123456789"));
+    const document = new File(directory, name);
+    jest.spyOn(file, "move").mockImplementation(() => {
+      writeFile(document.uri, copiedContent);
+      return result;
+    });
+    return { document, moving: moveToPickedDirectory(file, directory) };
+  }
+
+  test("loses the part of a copy that failed", async () => {
+    const { document, moving } = startMove("a.mp4", "0123", Promise.reject(new Error("ENOSPC")));
+
+    await expect(moving).rejects.toThrow("ENOSPC");
+    expect(document.exists).toBe(false);
+  });
+
+  test("loses the part of an interrupted copy at the next start", async () => {
+    const { document } = startMove("b.mp4", "0123");
+
+    await deleteInterruptedCopies();
+
+    expect(document.exists).toBe(false);
+  });
+
+  test("keeps a copy that was interrupted after its last byte", async () => {
+    const { document } = startMove("c.mp4", "0123456789");
+
+    await deleteInterruptedCopies();
+
+    expect(document.exists).toBe(true);
+  });
+
+  test("keeps a finished copy that the user has shortened", async () => {
+    const { document, moving } = startMove("d.mp4", "0123456789", Promise.resolve());
+    await moving;
+    document.write("edit");
+
+    await deleteInterruptedCopies();
+
+    expect(document.exists).toBe(true);
+  });
+
+  test("treats the name of a running copy as taken", async () => {
+    const { document } = startMove("e.mp4", "");
+    const file = new File(writeFile(nativeLocalFiles.getCacheUri("E.mp4"), "other"));
+
+    expect(await moveToPickedDirectory(file, document.parentDirectory)).toBeNull();
   });
 });
