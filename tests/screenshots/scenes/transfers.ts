@@ -47,7 +47,7 @@ function prepareNas(simulator) {
 async function captureQuestions(page, saveScreenshots) {
   await page.evaluate(() => sessionStorage.setItem("deniedPermission", "camera"));
   await clickButton(page, "添加");
-  await clickButton(page, "拍照");
+  await clickButton(page, /^拍照/);
   await waitForText(page, "未获得相机权限");
   await saveScreenshots(page, "transfers-permission");
   await clickButton(page, "关闭");
@@ -60,7 +60,7 @@ async function captureQuestions(page, saveScreenshots) {
   await waitForText(page, "已完成 1 项");
   await saveScreenshots(page, "transfers-tray-done");
 
-  await uploadFiles(page, "拍照", { "shot.jpg": 2 });
+  await uploadFiles(page, /^拍照/, { "shot.jpg": 2 });
   await waitForText(page, "已有同名文件");
   await saveScreenshots(page, "transfers-conflict");
   await clickButton(page, "跳过");

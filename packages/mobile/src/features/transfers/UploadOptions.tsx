@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking, View } from "react-native";
+import { Linking, Platform, View } from "react-native";
 import CameraLine from "react-native-remix-icon/src/icons/CameraLine";
 import FileUploadLine from "react-native-remix-icon/src/icons/FileUploadLine";
 import ImageLine from "react-native-remix-icon/src/icons/ImageLine";
@@ -43,6 +43,9 @@ export function UploadOptions({ directoryPath, onPicked }: UploadOptionsProps): 
   const [openSource, setOpenSource] = useState<UploadSource | null>(null);
   const [deniedSource, setDeniedSource] = useState<GatedSource | null>(null);
 
+  // iOS hands the picker a bitmap, so only Android's camera apps write EXIF data.
+  const cameraHint = Platform.OS === "android" ? undefined : t("transfers.cameraWithoutExif");
+
   async function uploadFrom(source: UploadSource): Promise<void> {
     if (source !== "files" && !(await getServices().pickers.requestPermission(source))) {
       setDeniedSource(source);
@@ -68,6 +71,7 @@ export function UploadOptions({ directoryPath, onPicked }: UploadOptionsProps): 
       <ListRow
         icon={SOURCE_ICONS[source]}
         label={t(`transfers.sources.${source}`)}
+        description={source === "camera" ? cameraHint : undefined}
         trailing={source === openSource && <Spinner />}
         disabled={openSource !== null}
         requiresConnection

@@ -6,38 +6,16 @@ import { nativePickers } from "./pickers.ts";
 
 jest.mock("react-native", () => ({ Platform: {}, PermissionsAndroid: { request: jest.fn() } }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
-jest.mock("expo-file-system", () => ({
-  Paths: { basename: (uri) => uri.split("/").at(-1) },
-  File: jest.fn((uri) => ({
-    uri,
-    bytes: async () => mockContentByUri.get(uri),
-    write: (content) => mockContentByUri.set(uri, content),
-    delete: () => mockContentByUri.delete(uri),
-  })),
-}));
+jest.mock("expo-file-system", () => ({ Paths: { basename: (uri) => uri.split("/").at(-1) } }));
 jest.mock("expo-media-library", () => ({ Asset: jest.fn() }));
 jest.mock("expo-image-picker", () => ({
   UIImagePickerPreferredAssetRepresentationMode: { Current: "current" },
   getPendingResultAsync: jest.fn(),
-  launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: async () => ({ granted: true }),
 }));
 
-const EMPTY_JPEG = "\xff\xd8\xff\xd9";
 const DISMISSED = { canceled: true, assets: null };
-const mockContentByUri = new Map();
-
-/** Returns the content of the picked file, after the camera has written `content`. */
-async function takePhotoOf(content) {
-  const uri = "file:///shot.jpg";
-  mockContentByUri.set(uri, Buffer.from(content, "latin1"));
-  ImagePicker.launchCameraAsync.mockImplementation(async ({ exif }) => ({
-    assets: [{ uri, exif: exif ? { DateTimeOriginal: "2026:02:17 09:30:00" } : null }],
-  }));
-  const photo = await nativePickers.takePhoto();
-  return Buffer.from(mockContentByUri.get(photo.uri)).toString("latin1");
-}
 
 describe("on iOS", () => {
   beforeEach(() => void Object.assign(Platform, { OS: "ios" }));
@@ -70,14 +48,6 @@ describe("on iOS", () => {
 
     expect(await nativePickers.pickMedia()).toMatchObject([{ name: "IMG_8.mov" }]);
   });
-
-  test("a camera photo gets its capture time", async () => {
-    expect(await takePhotoOf(EMPTY_JPEG)).toContain("2026:02:17 09:30:00");
-  });
-
-  test("a camera photo is kept when its tags cannot be written", async () => {
-    expect(await takePhotoOf("not a JPEG")).toBe("not a JPEG");
-  });
 });
 
 describe("on Android", () => {
@@ -106,10 +76,6 @@ describe("on Android", () => {
     PermissionsAndroid.request.mockResolvedValue("never_ask_again");
 
     expect(await nativePickers.requestMediaLocation()).toBe(false);
-  });
-
-  test("a camera photo keeps the bytes that the camera app wrote", async () => {
-    expect(await takePhotoOf(EMPTY_JPEG)).toBe(EMPTY_JPEG);
   });
 
   test("the camera of Android 9 also needs the storage permission", async () => {

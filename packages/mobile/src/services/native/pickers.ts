@@ -1,11 +1,10 @@
 import { splitFileName } from "@homebay/shared";
 import { type DocumentPickerOptions, getDocumentAsync } from "expo-document-picker";
-import { File, Paths } from "expo-file-system";
+import { Paths } from "expo-file-system";
 import * as ImagePicker from "expo-image-picker";
 import { Asset } from "expo-media-library";
 import { PermissionsAndroid, Platform } from "react-native";
 import type { PickedFile, Pickers } from "../pickers.ts";
-import { replaceJpegExif } from "./jpegExif.ts";
 
 const ANDROID_10_API_LEVEL = 29;
 /** Any lower value re-encodes the image. */
@@ -37,31 +36,13 @@ function toPickedFile({ uri, fileName, fileSize }: ImagePicker.ImagePickerAsset)
   return { uri, name: fileName ?? Paths.basename(uri), sizeBytes: fileSize ?? null, mtimeMs: null };
 }
 
-/** Returns the URI of a new file, and deletes the photo at `uri` once that file is complete. */
-async function addExif(uri: string, exif: Record<string, unknown>): Promise<string> {
-  const photo = new File(uri);
-  const taggedPhoto = new File(`${uri}.exif.jpg`);
-  taggedPhoto.write(replaceJpegExif(await photo.bytes(), exif));
-  photo.delete();
-  return taggedPhoto.uri;
-}
-
-async function getPhoto({ assets }: ImagePicker.ImagePickerResult): Promise<PickedFile | null> {
-  const asset = assets?.[0];
-  if (!asset) return null;
-  // The photo is the only copy, so it is kept without its tags when they cannot be written.
-  const uri = asset.exif ? await addExif(asset.uri, asset.exif).catch(() => asset.uri) : asset.uri;
-  return { ...toPickedFile(asset), uri, mtimeMs: Date.now() };
+function getPhoto({ assets }: ImagePicker.ImagePickerResult): PickedFile | null {
+  return assets?.[0] ? { ...toPickedFile(assets[0]), mtimeMs: Date.now() } : null;
 }
 
 async function takePhoto(): Promise<PickedFile | null> {
   return getPhoto(
-    await ImagePicker.launchCameraAsync({
-      mediaTypes: "images",
-      quality: ORIGINAL_QUALITY,
-      // On iOS the library encodes an upright bitmap, and can return its tags only beside the file.
-      exif: Platform.OS === "ios",
-    }),
+    await ImagePicker.launchCameraAsync({ mediaTypes: "images", quality: ORIGINAL_QUALITY }),
   );
 }
 
