@@ -117,18 +117,24 @@ describe("lookUpEntries", () => {
     expect(statuses).toEqual(["found", "missing", "unreadable"]);
   });
 
-  test("finds the existing path when one missing path fails the whole call", async () => {
-    const { simulator, client } = await startSignedInNas();
-    writeNasFiles(simulator, { "/photo/found": "" });
-    simulator.overrideResponse(GET_INFO, ({ parameters }, runRealHandler) =>
-      parameters.path.includes("missing") ? createFailure(408) : runRealHandler(),
-    );
-    const paths = ["/photo/found", "/photo/missing"];
+  test.each([
+    [408, "missing"],
+    [413, "unreadable"],
+  ])(
+    "finds the existing path when another fails the whole call with %i",
+    async (errorNumber, status) => {
+      const { simulator, client } = await startSignedInNas();
+      writeNasFiles(simulator, { "/photo/found": "" });
+      simulator.overrideResponse(GET_INFO, ({ parameters }, runRealHandler) =>
+        parameters.path.includes("other") ? createFailure(errorNumber) : runRealHandler(),
+      );
+      const paths = ["/photo/found", "/photo/other"];
 
-    const lookups = await lookUpEntries(client, paths);
+      const lookups = await lookUpEntries(client, paths);
 
-    expect(paths.map((path) => lookups.get(path).status)).toEqual(["found", "missing"]);
-  });
+      expect(paths.map((path) => lookups.get(path).status)).toEqual(["found", status]);
+    },
+  );
 
   test("does not report a path that the response omits as missing", async () => {
     const { simulator, client } = await startSignedInNas();

@@ -110,7 +110,13 @@ async function lookUpBatch<Entry extends FileEntry>(
     ]);
   } catch (error) {
     // DSM can fail the whole call because of one path, without naming it.
-    const isPathError = hasDsmErrorCode(error, "not_found", "permission_denied");
+    const isPathError = hasDsmErrorCode(
+      error,
+      "illegal_name",
+      "name_too_long",
+      "not_found",
+      "permission_denied",
+    );
     if (!hasErrorNumber(error) || !isPathError) throw error;
     if (paths.length === 1) return paths.map((path) => [path, toFailedLookup(error)]);
     return flatMapAsync(paths, (path) => lookUpBatch(client, [path], format, signal), {
