@@ -26,6 +26,8 @@ function deleteIfPartial({ documentUri, sizeBytes }: CopyRecord): void {
 async function moveWithRecord(file: File, directory: Directory): Promise<string | null> {
   // `move` tells the document's URI only at its end. An empty document of that name has the same.
   const placeholder = directory.createFile(file.name.replaceAll("\\", "_"), "*/*");
+  // `delete` is recursive, so it must never get a directory or an earlier document from a provider.
+  if (!placeholder.exists) throw new Error(`Document ${placeholder.uri} is not a file`);
   if (placeholder.size > 0) return null;
   placeholder.delete();
 
