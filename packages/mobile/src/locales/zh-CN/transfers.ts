@@ -1,6 +1,6 @@
 export const transfers = {
   sources: { camera: "拍照", gallery: "从相册选择", files: "选择文件" },
-  cameraWithoutExif: "不含地点和相机信息；如需保留，请用系统相机拍摄",
+  cameraWithoutExif: "应用内拍摄的照片不含地点和相机信息",
   permission: {
     camera: "未获得相机权限，无法拍照上传",
     gallery: "未获得相册权限，无法选择照片和视频",
