@@ -51,14 +51,16 @@ export function ListRow({
         )}
       </View>
       {value !== undefined && (
-        <AppText
-          variant="caption"
-          tone="content-secondary"
-          numberOfLines={2}
-          className="max-w-[60%] text-right"
-        >
-          {value}
-        </AppText>
+        <View className="max-w-[60%]">
+          <AppText
+            variant="caption"
+            tone="content-secondary"
+            numberOfLines={2}
+            className="text-right"
+          >
+            {value}
+          </AppText>
+        </View>
       )}
       {trailing}
       {isSelected && <ThemedIcon icon={CheckLine} color="accent-graphic" />}
