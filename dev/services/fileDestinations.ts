@@ -2,7 +2,9 @@ import type { FileDestinations } from "@homebay/mobile/src/services/fileDestinat
 import { browserLocalFiles, readBlob } from "./localFiles.ts";
 import { requestBrowserPermission } from "./permissions.ts";
 
-const DIRECTORY_URI = browserLocalFiles.getCacheUri("downloads");
+function getDirectoryUri(): string {
+  return browserLocalFiles.getCacheUri("downloads");
+}
 
 function getFileName(uri: string): string {
   return decodeURIComponent(uri.slice(uri.lastIndexOf("/") + 1));
@@ -19,12 +21,12 @@ async function startBrowserDownload(fileUri: string): Promise<void> {
 /** `sessionStorage.pickedDirectory = "Download"` previews Android, where the user picks one. */
 function getPickedDirectory(): { uri: string; name: string } | null {
   const name = sessionStorage.getItem("pickedDirectory");
-  return name === null ? null : { uri: DIRECTORY_URI, name };
+  return name === null ? null : { uri: getDirectoryUri(), name };
 }
 
 /** Every destination is the browser's download directory, which numbers a repeated name itself. */
 export const browserFileDestinations: FileDestinations = {
-  getDefaultDirectory: () => (getPickedDirectory() ? null : DIRECTORY_URI),
+  getDefaultDirectory: () => (getPickedDirectory() ? null : getDirectoryUri()),
   pickDirectory: () => Promise.resolve(getPickedDirectory()),
   isDirectoryAvailable: () => true,
   async moveToDirectory(fileUri, directoryUri) {
