@@ -256,6 +256,15 @@ describe("a picked directory on Android", () => {
     expect(document.exists).toBe(true);
   });
 
+  test("keeps a smaller file that has replaced an interrupted copy", async () => {
+    const { document } = startMove("f.mp4", "0123");
+    document.write("other");
+
+    await deleteInterruptedCopies();
+
+    expect(document.textSync()).toBe("other");
+  });
+
   test("treats the name of a running copy as taken", async () => {
     const { document } = startMove("e.mp4", "");
     const file = new File(writeFile(nativeLocalFiles.getCacheUri("E.mp4"), "other"));

@@ -35,7 +35,7 @@ function listNames(directoryUri: string): string[] {
   return directory.exists ? directory.list().map(({ name }) => name) : [];
 }
 
-function readBytes(uri: string, maxBytes: number, offset: number): Uint8Array {
+export function readBytes(uri: string, maxBytes: number, offset = 0): Uint8Array {
   // `File.slice` would read the whole file first.
   const handle = new File(uri).open(FileMode.ReadOnly);
   try {
@@ -84,7 +84,7 @@ export const nativeLocalFiles: LocalFiles = {
   getFreeBytes: getFreeDiskStorageAsync,
   getSize: (uri) => runAsync(() => getSize(new File(uri))),
   listNames: (directoryUri) => runAsync(() => listNames(directoryUri)),
-  readBytes: (uri, maxBytes, offset = 0) => runAsync(() => readBytes(uri, maxBytes, offset)),
+  readBytes: (uri, maxBytes, offset) => runAsync(() => readBytes(uri, maxBytes, offset)),
   moveFile,
   deleteFile: (uri) => runAsync(() => deleteIfOwned(new File(uri))),
   deleteDirectory: (uri) => runAsync(() => deleteIfOwned(new Directory(uri))),

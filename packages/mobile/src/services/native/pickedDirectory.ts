@@ -1,10 +1,18 @@
+import { isEqual } from "es-toolkit";
 import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
+import { readBytes } from "./localFiles.ts";
+
+const RECORD_VERSION = 1;
+const HEADER_BYTES = 4_096;
 
 /** Describes a copy into a picked directory, and exists for as long as that copy runs. */
 interface CopyRecord {
+  version: number;
   documentUri: string;
   sizeBytes: number;
+  /** The first bytes, which tell the copy from a file that the user saved under its name later. */
+  header: number[];
 }
 
 /** In lower case, because shared storage ignores case. */
@@ -18,9 +26,14 @@ function getRecordDirectory(): Directory {
   return new Directory(Paths.document, ".copies");
 }
 
-function deleteIfPartial({ documentUri, sizeBytes }: CopyRecord): void {
+function readHeader(uri: string): number[] {
+  return Array.from(readBytes(uri, HEADER_BYTES));
+}
+
+function deleteIfPartial({ documentUri, sizeBytes, header }: CopyRecord): void {
   const document = new File(documentUri);
-  if (document.exists && document.size < sizeBytes) document.delete();
+  if (!document.exists || document.size >= sizeBytes) return;
+  if (isEqual(readHeader(documentUri), header.slice(0, document.size))) document.delete();
 }
 
 async function moveWithRecord(file: File, directory: Directory): Promise<string | null> {
@@ -31,7 +44,12 @@ async function moveWithRecord(file: File, directory: Directory): Promise<string 
   if (placeholder.size > 0) return null;
   placeholder.delete();
 
-  const record: CopyRecord = { documentUri: placeholder.uri, sizeBytes: file.size };
+  const record: CopyRecord = {
+    version: RECORD_VERSION,
+    documentUri: placeholder.uri,
+    sizeBytes: file.size,
+    header: readHeader(file.uri),
+  };
   const recordFile = new File(getRecordDirectory(), randomUUID());
   recordFile.create({ intermediates: true });
   try {
@@ -63,7 +81,8 @@ export async function moveToPickedDirectory(
 
 async function deleteInterruptedCopy(recordFile: File): Promise<void> {
   try {
-    deleteIfPartial((await recordFile.json()) as CopyRecord);
+    const record = (await recordFile.json()) as CopyRecord;
+    if (record.version === RECORD_VERSION) deleteIfPartial(record);
   } finally {
     recordFile.delete();
   }
