@@ -48,6 +48,7 @@ const PROPERTIES_MISSING_ON_HERMES = [
   { property: "toSorted" },
   { property: "throwIfAborted" },
   { object: "signal", property: "reason" },
+  { object: "AbortSignal", property: "abort" },
   { object: "Object", property: "groupBy" },
   { object: "Map", property: "groupBy" },
   { object: "Array", property: "fromAsync" },
