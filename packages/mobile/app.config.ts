@@ -114,7 +114,6 @@ const config: ExpoConfig = {
     "./plugins/withoutUnusedIosCapabilities.ts",
     "./plugins/withAndroidInitialPortrait.ts",
     "./plugins/withChineseDevelopmentRegion.ts",
-    "./plugins/withIosBackgroundLaunch.ts",
     "./plugins/withLoopbackCleartext.ts",
     "./plugins/withoutRecentsScreenshot.ts",
     "./plugins/widgetPlugins.ts",

@@ -76,6 +76,14 @@ describe("Widget Setup", () => {
     expect(homeScreen.readWidget(2).text).toMatch(/^客厅 NAS/);
   });
 
+  test("says that iOS stops refreshing when the app is closed", async () => {
+    const { services } = await createWidgetPhone();
+
+    await renderApp(services, "/widgets");
+
+    expect(await screen.findByText(/应用被关闭后，要再次打开才会继续刷新/)).toBeOnTheScreen();
+  });
+
   test("copies the session only after the explanation is accepted", async () => {
     const { services } = await openWidgetSetup();
 

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import ShieldKeyholeLine from "react-native-remix-icon/src/icons/ShieldKeyholeLine";
 import { ConfirmationSheet } from "../../../components/ui/ConfirmationSheet.tsx";
 import { ListGroup } from "../../../components/ui/ListGroup.tsx";
@@ -12,6 +13,9 @@ import { useOptionalSession } from "../../../stores/sessions.ts";
 import { useRecord, writeRecord } from "../../../stores/storedRecord.ts";
 import { getBackgroundConsentRecord, syncWidgets } from "../syncWidgets.ts";
 import { getAccountScope } from "../widgetSource.ts";
+
+/** On iOS, Expo starts no JavaScript for a background task once the process has ended. */
+const CAPTION_KEY = Platform.OS === "ios" ? "iosCaption" : "caption";
 
 export function BackgroundRefreshGroup({ server }: { server: StoredServer }): ReactNode {
   const { t } = useTranslation();
@@ -27,7 +31,7 @@ export function BackgroundRefreshGroup({ server }: { server: StoredServer }): Re
   return (
     <ListGroup
       title={t("widgets.backgroundRefresh.title")}
-      caption={t("widgets.backgroundRefresh.caption", { minutes: REFRESH_INTERVAL_MINUTES })}
+      caption={t(`widgets.backgroundRefresh.${CAPTION_KEY}`, { minutes: REFRESH_INTERVAL_MINUTES })}
     >
       <ListRow
         label={t("widgets.backgroundRefresh.label")}
