@@ -77,13 +77,26 @@ describe("quality", () => {
   });
 
   test("an unplayable format is named, and another quality plays it", async () => {
-    await openVideo(await launchWithVideos([{ nasPath: "/video/a.mkv" }]), "/video/a.mkv");
+    const files = { "/video/a.mkv": Buffer.alloc(1_000_000) };
+    await openVideo(
+      await launchWithVideos([{ nasPath: "/video/a.mkv" }], { files }),
+      "/video/a.mkv",
+    );
 
     expect(await screen.findByText(/不支持此视频的格式（MKV \/ H264）/)).toBeOnTheScreen();
     expect(screen.getByText("下载到手机")).toBeOnTheScreen();
     await pressButton("改用 1080p");
 
     await waitForPlayer({ content: PLAYLIST, playing: true });
+  });
+
+  test("a refused download is not blamed on the format", async () => {
+    const app = await launchWithVideos([MOVIE], { location: "/more" });
+    app.simulator.overrideResponse({ method: "download" }, () => ({ status: 403 }));
+
+    await openVideo(app, MOVIE.nasPath);
+
+    expect(await screen.findByText(/请确认此账号有下载权限/)).toBeOnTheScreen();
   });
 });
 

@@ -105,6 +105,15 @@ describe("openStream", () => {
     expect(await openStream(client, source, "720p")).toMatchObject({ format: "hls" });
   });
 
+  test("reports a missing permission as such", async () => {
+    const { client, simulator, source } = await startWithVideo();
+    simulator.overrideResponse(OPEN_CALL, () => createFailure(105));
+
+    await expect(openStream(client, source, "720p")).rejects.toMatchObject({
+      code: "permission_denied",
+    });
+  });
+
   test("reports the number of an unlisted refusal", async () => {
     const { client, simulator, source } = await startWithVideo();
     simulator.overrideResponse(OPEN_CALL, () => createFailure(1_234));

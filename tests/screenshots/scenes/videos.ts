@@ -104,6 +104,10 @@ async function captureWithoutVideoStation(context: SceneContext) {
   await clickButton(page, /2009 年/);
   await waitForText(page, "无法播放此视频");
   await saveBothOrientations(context, page, "player-unplayable");
+  simulator.overrideResponse({ method: "download" }, () => ({ status: 403 }));
+  await clickButton(page, "重试");
+  await waitForText(page, "下载权限");
+  await saveScreenshots(page, "player-refused");
   await simulator.stopListening();
   await clickButton(page, "重试");
   await waitForText(page, "连接恢复后继续播放");

@@ -1,6 +1,6 @@
 import type { AxiosProgressEvent } from "axios";
 import type { DsmClient } from "../client.ts";
-import { DsmError } from "../errors.ts";
+import { DsmError, hasDsmErrorCode } from "../errors.ts";
 import { sendHttpRequest } from "../transport.ts";
 import { getFileEntry } from "./fileInfo.ts";
 import { assertValidPath } from "./validation.ts";
@@ -9,6 +9,7 @@ const THUMB_CALL = { api: "SYNO.FileStation.Thumb", version: 2, method: "get" };
 const DOWNLOAD_CALL = { api: "SYNO.FileStation.Download", version: 2, method: "download" };
 /** DSM sends some errors with HTTP 200, as JSON or as an HTML page. */
 const ERROR_CONTENT_TYPE = /json|^text\//i;
+const MAX_ERROR_BODY_BYTES = 64 * 1024;
 
 /** `small` is about 160 px. A larger size can be the full original. */
 export type ThumbnailSize = "small" | "medium" | "large" | "original";
@@ -79,6 +80,21 @@ export async function fetchThumbnail(
   // A failed content response does not name its cause; `getinfo` throws it.
   if (bytes === null) await getFileEntry(client, path, options.signal);
   return bytes;
+}
+
+/** Stops at the first bytes. A share can forbid downloads to an account that may list it. */
+export async function canDownloadFile(
+  client: DsmClient,
+  path: string,
+  signal?: AbortSignal,
+): Promise<boolean> {
+  const target = getDownloadTarget(client, path, "download");
+  try {
+    return (await fetchBytes(client, target, { maxBytes: MAX_ERROR_BODY_BYTES, signal })) !== null;
+  } catch (error) {
+    if (hasDsmErrorCode(error, "file_too_large")) return true;
+    throw error;
+  }
 }
 
 /** Returns a whole file, checked against its size on the NAS. */

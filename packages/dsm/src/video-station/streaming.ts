@@ -92,7 +92,9 @@ async function openFirstAcceptedProfile(
     try {
       return await client.sendWriteRequest({ ...OPEN_CALL, parameters }, streamSchema);
     } catch (error) {
-      if (!isRefusal(error) || isUnknownFile(error)) throw error;
+      if (!isRefusal(error)) throw error;
+      // No other profile would be accepted.
+      if (error.code === "permission_denied" || isUnknownFile(error)) throw error;
       errorNumbers.push(error.errorNumber);
     }
   }

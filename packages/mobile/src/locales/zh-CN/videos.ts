@@ -98,6 +98,7 @@ export const videos = {
   failure: {
     title: "无法播放此视频",
     unplayable: "这台手机不支持此视频的格式（{{format}}），或文件已损坏",
+    refused: "NAS 没有返回此视频，请重试；若仍失败，请确认此账号有下载权限",
     timeout: "视频加载超时，请检查网络",
     interrupted: "播放中断，进度已保存",
     offline: "进度已保存，连接恢复后继续播放",

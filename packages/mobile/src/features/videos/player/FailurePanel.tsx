@@ -1,3 +1,4 @@
+import { canDownloadFile } from "@homebay/dsm/file-station";
 import { getFileExtension } from "@homebay/shared";
 import { useQuery } from "@tanstack/react-query";
 import { type ReactNode, useEffect, useRef } from "react";
@@ -5,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import CloudOffLine from "react-native-remix-icon/src/icons/CloudOffLine";
 import ErrorWarningLine from "react-native-remix-icon/src/icons/ErrorWarningLine";
+import { getFileQueryKey } from "../../../api/fileQueries.ts";
 import { ActionButton } from "../../../components/ui/ActionButton.tsx";
 import { AppText } from "../../../components/ui/AppText.tsx";
 import { Spinner } from "../../../components/ui/Spinner.tsx";
@@ -43,8 +45,14 @@ export function FailurePanel({ playback, path, failure, lookup }: FailurePanelPr
   const { t } = useTranslation();
   const session = useNasSession();
   const isOffline = useIsOffline();
-  // A player hides the response, so this call reveals a missing file or an expired session.
+  // A player hides the response, so these calls reveal a missing file or a refused download.
   const entryQuery = useQuery({ ...getVideoEntryQuery(session, path), staleTime: 0 });
+  const downloadQuery = useQuery({
+    queryKey: getFileQueryKey(session, "canDownload", path),
+    queryFn: ({ signal }) => canDownloadFile(session.client, path, signal),
+    enabled: failure.cause === "unplayable",
+    gcTime: 0,
+  });
   const { data: file, error: fileError } = entryQuery;
   const [otherQuality] = lookup.qualities;
   useReloadOnReconnection(playback, isOffline);
@@ -52,11 +60,14 @@ export function FailurePanel({ playback, path, failure, lookup }: FailurePanelPr
   function getCause(): string {
     if (isOffline) return t("videos.failure.offline");
     if (fileError) return getErrorMessage(fileError);
+    if (downloadQuery.error) return getErrorMessage(downloadQuery.error);
+    if (downloadQuery.data === false) return t("videos.failure.refused");
     if (failure.cause === "error") return getErrorMessage(failure.error);
     return t(`videos.failure.${failure.cause}`, { format: getFormatName(path, lookup) });
   }
 
-  if (!entryQuery.isFetchedAfterMount && !isOffline) return <Spinner size="large" />;
+  const isDiagnosing = !entryQuery.isFetchedAfterMount || downloadQuery.isLoading;
+  if (isDiagnosing && !isOffline) return <Spinner size="large" />;
   return (
     <View className="mx-4 max-w-120 items-center gap-2 rounded-card border border-divider bg-surface p-4 portrait:self-stretch portrait:py-6">
       <View className="landscape:hidden">
