@@ -11,9 +11,9 @@ const FIRST_CURSOR = { newestDay: null, offset: 0 };
 const CAPTURED_AT = "2025-01-28T12:00:00";
 
 async function listSinglePhoto(item) {
-  const { client } = await startSignedInNas({ moments: { personalItems: [item] } });
+  const { client, simulator } = await startSignedInNas({ moments: { personalItems: [item] } });
   const { photos } = await createMomentsLibrary(client, "personal").listPhotos(FIRST_CURSOR, 60);
-  return { client, photo: photos[0] };
+  return { client, simulator, photo: photos[0] };
 }
 
 test.each(["Asia/Shanghai", "America/Vancouver"])(
@@ -66,6 +66,16 @@ test.each(["thumbnail", "preview", "original"])("the %s target returns the image
   const { data } = await client.http.get(photo.targets[name], { responseType: "arraybuffer" });
 
   expect(readFileSync(item.localPath).equals(data)).toBe(true);
+});
+
+test("a thumbnail is blocked after a certificate change", async () => {
+  const { client, simulator, photo } = await listSinglePhoto(createPhotoItem("a.jpg", CAPTURED_AT));
+
+  await simulator.replaceCertificate();
+
+  await expect(client.http.get(photo.targets.thumbnail)).rejects.toMatchObject({
+    code: "certificate_changed",
+  });
 });
 
 test("a broken thumbnail has no target", async () => {
