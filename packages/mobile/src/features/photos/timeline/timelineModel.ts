@@ -1,5 +1,5 @@
 import type { Day, Photo, PhotoPage } from "@homebay/dsm/photos";
-import { chunk, uniqBy } from "es-toolkit";
+import { uniqBy } from "es-toolkit";
 
 export const COLUMN_COUNT = 3;
 
@@ -50,14 +50,17 @@ function joinRuns(runs: Photo[][]): Photo[] {
 }
 
 export function buildTimelineModel(pages: PhotoPage[]): TimelineModel {
-  const model: TimelineModel = { photos: [], rows: [], headingIndices: [] };
+  const rows: TimelineRow[] = [];
+  const headingIndices: number[] = [];
+  const photosByDay: Photo[][] = [];
   groupRunsByDay(pages).forEach((runs, day) => {
-    model.headingIndices.push(model.rows.length);
-    model.rows.push({ day });
-    for (const row of chunk(joinRuns(runs), COLUMN_COUNT)) {
-      model.rows.push(row);
-      model.photos.push(...row);
+    const dayPhotos = joinRuns(runs);
+    photosByDay.push(dayPhotos);
+    headingIndices.push(rows.length);
+    rows.push({ day });
+    for (let index = 0; index < dayPhotos.length; index += COLUMN_COUNT) {
+      rows.push(dayPhotos.slice(index, index + COLUMN_COUNT));
     }
   });
-  return model;
+  return { photos: new Array<Photo>().concat(...photosByDay), rows, headingIndices };
 }
