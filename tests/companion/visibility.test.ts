@@ -90,6 +90,15 @@ test("invariant 2: counts and sizes leave out hidden files, however many match",
   expect(toolResults).toMatchObject([{ count: 1, has_more: false }, { total_size: "5 B" }]);
 });
 
+test("a top-N search passes over larger files that are hidden", async () => {
+  fixture.writeFiles(["/photo/hidden/1.jpg", "/photo/hidden/2.jpg", "/photo/a.jpg"]);
+  fixture.hideFromMember("/photo/hidden");
+
+  const paths = await fixture.searchPaths({ sort: "largest", limit: 1 }, fixture.member);
+
+  expect(paths).toEqual(["/photo/a.jpg"]);
+});
+
 test("invariant 2: a hidden directory answers like a missing one", async () => {
   const calls = [
     ["list_directory", { path: "/photo/a" }],

@@ -85,11 +85,12 @@ test.each([
   ["海边", ["2025 海边/IMG_1.JPG"]],
   ["img_1.jpg", ["2025 海边/IMG_1.JPG"]],
   ["（ＩＤ）", ["身份证(id).pdf"]],
+  ["CAFÉ", ["cafe\u0301.txt"]],
   ["边海", []],
   ["volume1", []],
   ['" OR "猫', []],
 ])("searching for %s finds %j", async (term, expected) => {
-  writeFiles("宠物/小猫.jpg", "2025 海边/IMG_1.JPG", "身份证(id).pdf");
+  writeFiles("宠物/小猫.jpg", "2025 海边/IMG_1.JPG", "身份证(id).pdf", "cafe\u0301.txt");
   runScan();
 
   expect(await findPaths({ anyTerms: [term] })).toEqual(expected);
@@ -102,11 +103,17 @@ test("a search finds the same files as a substring comparison", async () => {
   writeFiles(...names);
   runScan();
 
-  const property = fc.asyncProperty(createText(3), async (term) => {
+  const substringArbitrary = fc
+    .tuple(fc.constantFrom(...names), fc.nat(2), fc.nat(6))
+    .map(([name, start, end]) => Array.from(name).slice(start, end).join(""))
+    .filter(Boolean);
+  const termArbitrary = fc.oneof(createText(4), substringArbitrary);
+
+  const property = fc.asyncProperty(termArbitrary, async (term) => {
     const expected = names.filter((name) => name.includes(term));
     expect((await findPaths({ anyTerms: [term] })).sort()).toEqual(expected.sort());
   });
-  await fc.assert(property, { seed: 1 });
+  await fc.assert(property, { seed: 1, numRuns: 300 });
 });
 
 test("a rescan follows a renamed directory and a removed file", async () => {

@@ -38,9 +38,6 @@ const SORT_KEYS: Record<FileOrder, RawBuilder<unknown>> = {
   path: sql`path || '/' || name`,
 };
 
-/** Every source has the columns of `files` and `directories`, and the file's ID as `fileId`. */
-const FILES_JOIN = sql`CROSS JOIN (SELECT id AS fileId, * FROM files) ON directoryId = directories.id`;
-const ALL_FILES_SOURCE = sql`directories ${FILES_JOIN}`;
 /** A subquery for the `value` that is cached for the source's `fileId`. */
 const CACHED_CAPTURE_DATE = sql`
   SELECT value FROM (SELECT fileId AS datedId, value FROM fileAttributes WHERE name = 'captureDate')
@@ -51,21 +48,31 @@ function joinWithOr(conditions: RawBuilder<unknown>[]): RawBuilder<unknown> {
 }
 
 /**
- * Returns a FROM clause for each way that a file can contain a term: in its name, in its directory
- * path or in its tags. Each starts at its few matches, and SQLite skips a LEFT JOIN whose columns
- * no criterion uses.
+ * A source is a FROM clause with `fileId` and the columns of `files` and `directories`. It starts
+ * at `ids`, and SQLite skips a LEFT JOIN whose columns no criterion uses.
  */
-function listTermSources(terms: string[]): RawBuilder<unknown>[] {
+function createFileSource(ids: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`(${ids})
+    LEFT JOIN files ON files.id = fileId
+    LEFT JOIN directories ON directories.id = directoryId`;
+}
+
+function createDirectorySource(ids: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`(${ids})
+    LEFT JOIN directories ON directories.id = matchId
+    CROSS JOIN (SELECT id AS fileId, * FROM files) ON directoryId = matchId`;
+}
+
+/** A file can contain a term in its name, in its tags or in its directory path. */
+function listSources(terms: string[]): RawBuilder<unknown>[] {
+  if (terms.length === 0)
+    return [createDirectorySource(sql`SELECT id AS matchId FROM directories`)];
   const matchQuery = toMatchQuery(terms);
   const hasTag = joinWithOr(terms.map((term) => sql`instr(value, ${term.toLowerCase()})`));
-  const joinFiles = (ids: RawBuilder<unknown>): RawBuilder<unknown> => sql`(${ids})
-    LEFT JOIN files ON files.id = fileId LEFT JOIN directories ON directories.id = directoryId`;
   return [
-    joinFiles(sql`SELECT rowid AS fileId FROM fileSearch(${matchQuery})`),
-    joinFiles(sql`SELECT fileId FROM fileAttributes WHERE name = 'tags' AND ${hasTag}`),
-    sql`directorySearch(${matchQuery})
-      CROSS JOIN directories ON directories.id = directorySearch.rowid
-      ${FILES_JOIN}`,
+    createFileSource(sql`SELECT rowid AS fileId FROM fileSearch(${matchQuery})`),
+    createFileSource(sql`SELECT fileId FROM fileAttributes WHERE name = 'tags' AND ${hasTag}`),
+    createDirectorySource(sql`SELECT rowid AS matchId FROM directorySearch(${matchQuery})`),
   ];
 }
 
@@ -74,7 +81,7 @@ function joinWithUnion(queries: RawBuilder<unknown>[]): RawBuilder<unknown> {
 }
 
 function lacksTerms(terms: string[]): RawBuilder<unknown> {
-  const queries = listTermSources(terms).map((source) => sql`SELECT fileId FROM ${source}`);
+  const queries = listSources(terms).map((source) => sql`SELECT fileId FROM ${source}`);
   return sql`fileId NOT IN (${joinWithUnion(queries)})`;
 }
 
@@ -102,27 +109,31 @@ async function queryIds(
   index: IndexDatabase,
   filter: FileFilter,
   sortKey: RawBuilder<unknown> | undefined,
-  extraConditions: RawBuilder<unknown>[] = [],
+  extraConditions: RawBuilder<unknown>[],
+  limit?: number,
 ): Promise<number[]> {
-  const sources = filter.anyTerms?.length ? listTermSources(filter.anyTerms) : [ALL_FILES_SOURCE];
+  const sources = listSources(filter.anyTerms ?? []);
   const condition = sql.join([...listConditions(filter), ...extraConditions], sql` AND `);
   const columns = sql`fileId, ${sortKey ?? sql`NULL`} AS sortKey`;
-  const matches = joinWithUnion(
-    sources.map((source) => sql`SELECT ${columns} FROM ${source} WHERE ${condition}`),
-  );
-  const rows = sortKey ? sql`${matches} ORDER BY sortKey, fileId` : matches;
+  const ordering = sortKey ? sql`ORDER BY sortKey, fileId` : sql``;
+  const selectMatches = (source: RawBuilder<unknown>): RawBuilder<unknown> => {
+    const matches = sql`SELECT ${columns} FROM ${source} WHERE ${condition}`;
+    return limit ? sql`SELECT * FROM (${matches} ${ordering} LIMIT ${limit})` : matches;
+  };
+  const rows = sql`${joinWithUnion(sources.map(selectMatches))} ${ordering}`;
   const ids = await queryJson<number[]>(index, sql`SELECT json_group_array(fileId) FROM (${rows})`);
   // A file has a row for each source that it matches.
-  return sources.length > 1 ? uniq(ids) : ids;
+  return sources.length > 1 ? uniq(ids).slice(0, limit) : ids;
 }
 
-/** Knows nothing of permissions. Sorting takes most of the time, so `order` is optional. */
+/** Knows nothing of permissions. */
 export function findFileIds(
   index: IndexDatabase,
   filter: FileFilter,
   order?: FileOrder,
+  limit?: number,
 ): Promise<number[]> {
-  return queryIds(index, filter, order && SORT_KEYS[order]);
+  return queryIds(index, filter, order && SORT_KEYS[order], [], limit);
 }
 
 /**

@@ -66,7 +66,8 @@ const MIGRATIONS: Migrations = {
       size INTEGER NOT NULL,
       mtime INTEGER NOT NULL
     )`,
-    "CREATE INDEX filesByDirectory ON files (directoryId)",
+    // Covers the filters and sort keys of a search that matches a directory's path.
+    "CREATE INDEX filesByDirectory ON files (directoryId, type, size, mtime)",
     `CREATE TABLE fileAttributes (
       fileId INTEGER NOT NULL,
       name TEXT NOT NULL,

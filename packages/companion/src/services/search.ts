@@ -76,22 +76,45 @@ export async function findCandidateIds(context: AskContext, query: FileQuery): P
   return orderedMatches.map((match) => match.id);
 }
 
+/** Stops once it has `count` files or more. */
+async function loadVisibleFiles(
+  context: AskContext,
+  ids: number[],
+  count: number,
+): Promise<IndexedFile[]> {
+  let files: IndexedFile[] = [];
+  for (let start = 0; start < ids.length && files.length < count;) {
+    await setImmediate(undefined, { signal: context.signal });
+    const end = start + Math.max(count - files.length, MIN_VERIFICATION_BATCH);
+    const candidates = await getFilesByIds(context.index, ids.slice(start, end));
+    files = files.concat(await context.visibility.filterFiles(candidates));
+    start = end;
+  }
+  return files;
+}
+
+/** All matches are needed only to compare dates, or when some of the first ones are hidden. */
+async function findVisibleFiles(
+  context: AskContext,
+  query: FileQuery,
+  count: number,
+): Promise<IndexedFile[]> {
+  if (!query.captureRange) {
+    const firstIds = await findFileIds(context.index, query.filter, query.order, count);
+    const files = await loadVisibleFiles(context, firstIds, count);
+    if (files.length === firstIds.length) return files;
+  }
+  return loadVisibleFiles(context, await findCandidateIds(context, query), count);
+}
+
 /** Returns the first `limit` matches that the caller can see. */
 export async function searchFiles(
   context: AskContext,
   query: FileQuery,
   limit: number,
 ): Promise<FileSelection> {
-  const ids = await findCandidateIds(context, query);
-  let files: IndexedFile[] = [];
   // One file beyond the limit is verified too: hidden matches must not show as "more".
-  for (let start = 0; start < ids.length && files.length <= limit;) {
-    await setImmediate(undefined, { signal: context.signal });
-    const end = start + Math.max(limit + 1 - files.length, MIN_VERIFICATION_BATCH);
-    const candidates = await getFilesByIds(context.index, ids.slice(start, end));
-    files = files.concat(await context.visibility.filterFiles(candidates));
-    start = end;
-  }
+  const files = await findVisibleFiles(context, query, limit + 1);
   const selectedFiles = files.slice(0, limit);
   return {
     files: query.order ? selectedFiles : selectedFiles.sort((a, b) => b.mtime - a.mtime),
