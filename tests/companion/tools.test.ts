@@ -238,6 +238,22 @@ test.each([
   expect(notices.map(({ code }) => code)).toContain("search_incomplete");
 });
 
+test("capture dates that an ask had no time for are read in the background", async () => {
+  fixture.writeFiles(Object.fromEntries(range(30).map((index) => [`/photo/${index}.jpg`, PHOTO])));
+  fixture.overrideResponse({ method: "list_share" }, (request, runRealHandler) => {
+    advanceClock(fixture.config.askTimeoutMs);
+    return runRealHandler();
+  });
+  const searchWithoutTime = () => {
+    advanceClock(0);
+    return fixture.runTools([["search_files", { date_to: "2026-11-14" }]]);
+  };
+
+  await waitUntil(async () => (await searchWithoutTime()).notices.length === 0);
+
+  expect((await searchWithoutTime()).summary.count).toBe(30);
+});
+
 test("list_directory returns 30 subdirectories", async () => {
   fixture.writeFiles(range(31).map((index) => `/photo/${index}/`));
 

@@ -11,6 +11,7 @@ import { openIndexDatabase } from "./repositories/indexDatabase.ts";
 import { openStateDatabase } from "./repositories/stateDatabase.ts";
 import { createServer, registerRoutes } from "./routes/server.ts";
 import type { AppContext } from "./services/context.ts";
+import { DiskWorkRunner } from "./services/diskWork.ts";
 import { PlanRunner } from "./services/plans/planRunner.ts";
 import { finalizeInterruptedPlans } from "./services/plans/reconciliation.ts";
 import { purgeDisallowedTags } from "./services/policies.ts";
@@ -47,13 +48,14 @@ async function createAppContext(
   const mounts = new Mounts(mountOptions);
   const indexer = new Indexer({ index, mountOptions, createIndexWorker, logger });
   const hasher = new FileHasher(index, mounts);
-  return { config, logger, state, index, indexer, mounts, hasher, mediaTools };
+  const diskWork = new DiskWorkRunner();
+  return { config, logger, state, index, indexer, mounts, hasher, diskWork, mediaTools };
 }
 
 export async function startCompanion(config: Config, runtime: Runtime): Promise<Companion> {
   const server = createServer({ level: config.logLevel, stream: runtime.logStream });
   const app = await createAppContext(config, runtime, server.log);
-  const { state, index, indexer, hasher } = app;
+  const { state, index, indexer, hasher, diskWork } = app;
   // Completes what a killed process left undone.
   await finalizeInterruptedPlans(state);
   await purgeDisallowedTags(app);
@@ -68,7 +70,8 @@ export async function startCompanion(config: Config, runtime: Runtime): Promise<
   async function closeCompanion(): Promise<void> {
     await Promise.all([server.close(), assistant.close(), planRunner.close()]);
     // A request that was in flight can have started more work.
-    await Promise.all([assistant.close(), planRunner.close(), indexer.close(), hasher.close()]);
+    await Promise.all([assistant.close(), planRunner.close()]);
+    await Promise.all([indexer.close(), hasher.close(), diskWork.close()]);
     connector.close();
     await Promise.all([state.destroy(), index.destroy()]);
   }

@@ -61,11 +61,14 @@ async function runToolLoop(
 }
 
 export async function answerRequest(context: AskContext, requestText: string): Promise<Answer> {
-  await refreshIndex(context);
-  const { messages, resultLines } = await loadHistory(context);
+  const [{ messages, resultLines }, sharePaths] = await Promise.all([
+    loadHistory(context),
+    listSearchableShares(context),
+    refreshIndex(context),
+  ]);
   const system = createSystemPrompt({
     today: toLocalDate(new Date().toISOString(), context.timeZone),
-    shareNasPaths: (await listSearchableShares(context)).map((path) => disclosePath(context, path)),
+    shareNasPaths: sharePaths.map((path) => disclosePath(context, path)),
     resultLines,
   });
   messages.push({ role: "user", content: requestText });

@@ -36,16 +36,16 @@ export class Assistant {
       throw new RequestError("invalid_request", `Unknown timeZone ${request.timeZone}`);
     }
     await this.startExclusively(caller, request);
-    const execution = this.findExecution(caller.account, request.id);
-    if (execution) await waitWithTimeout(execution.completion, this.app.config.askResponseWaitMs);
-    return this.getAsk(caller, request.id);
+    return this.getAsk(caller, request.id, this.app.config.askResponseWaitMs);
   }
 
-  async getAsk(caller: Caller, id: string): Promise<AskResponse> {
+  async getAsk(caller: Caller, id: string, waitMs = 0): Promise<AskResponse> {
     const execution = this.findExecution(caller.account, id);
+    if (execution) await waitWithTimeout(execution.completion, waitMs);
     const ask = await findAsk(this.app.state, caller.account, id);
     if (!ask) throw new RequestError("not_found", `No ask with id ${id}`);
-    if (ask.outcome) await this.assertAnswerVisible(caller, ask.outcome);
+    // An execution that ended during this request has just verified what its answer names.
+    if (ask.outcome && !execution) await this.assertAnswerVisible(caller, ask.outcome);
     const response: AskResponse = {
       id,
       role: "assistant",

@@ -9,6 +9,8 @@ import type { ScanRequest } from "./scanner.ts";
 
 const RESCAN_AGE_MS = 60_000;
 const FULL_RESCAN_AGE_MS = 24 * 3_600_000;
+/** A scan allocates fast, and V8 would grow this part of the heap to 48 MB and keep it. */
+const WORKER_RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 12 };
 
 export interface IndexWorkerData {
   mountOptions: MountOptions;
@@ -115,7 +117,7 @@ export class Indexer {
     if (this.isStopped()) return;
     const { mountOptions, createIndexWorker } = this.options;
     const workerData: IndexWorkerData = { mountOptions, stopFlag: this.stopFlag };
-    this.worker ??= createIndexWorker({ workerData });
+    this.worker ??= createIndexWorker({ workerData, resourceLimits: WORKER_RESOURCE_LIMITS });
     this.worker.postMessage(request);
     await once(this.worker, "message");
   }

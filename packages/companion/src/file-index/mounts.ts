@@ -1,6 +1,5 @@
-import { constants, lstatSync, readdirSync, type Stats, statSync } from "node:fs";
-import { type FileHandle, lstat, open, readdir } from "node:fs/promises";
-import { resolve } from "node:path";
+import { constants, lstatSync, readdirSync, realpathSync, type Stats, statSync } from "node:fs";
+import { type FileHandle, lstat, open, readdir, realpath } from "node:fs/promises";
 import { joinPath, splitPath } from "@homebay/shared";
 import { isSystemError, UnreadableFileError } from "../errors.ts";
 import { listPathChain } from "./paths.ts";
@@ -21,7 +20,7 @@ export class Mounts {
   private readonly dataDirectoryStats: Stats;
 
   constructor({ mountRoot, dataDirectory }: MountOptions) {
-    this.localPrefix = resolve(mountRoot).replace(/\/$/, "");
+    this.localPrefix = realpathSync(mountRoot).replace(/\/$/, "");
     this.dataDirectoryStats = statSync(dataDirectory);
   }
 
@@ -76,15 +75,18 @@ export class Mounts {
     }
   }
 
-  /** Opens the file for the duration of `read`. Throws `UnreadableFileError` for an I/O error. */
+  /** Keeps an indexed file open during `read`. Throws `UnreadableFileError` for an I/O error. */
   async readFile<Result>(
     filePath: string,
     read: (file: FileHandle) => Promise<Result>,
   ): Promise<Result> {
-    if (!(await this.isSafePath(filePath, "file"))) throw new UnreadableFileError("Unsafe path");
+    const localPath = this.getLocalPath(filePath);
     let file: FileHandle | undefined;
     try {
-      file = await open(this.getLocalPath(filePath), OPEN_FLAGS);
+      if ((await realpath(localPath)) !== localPath) {
+        throw new UnreadableFileError("filePath leads through a symlink");
+      }
+      file = await open(localPath, OPEN_FLAGS);
       return await read(file);
     } catch (error) {
       throw isSystemError(error) ? new UnreadableFileError(error.code) : error;

@@ -71,6 +71,16 @@ test.each([
   expect(await mounts.isSafePath(targetPath, "directory")).toBe(expected);
 });
 
+test("invariant 4: a file is not read through a directory that became a symlink", async () => {
+  writeFiles("a/1.jpg");
+  fs.symlinkSync(getLocalPath("a"), getLocalPath("b"));
+  const mounts = new Mounts({ mountRoot, dataDirectory });
+
+  const content = mounts.readFile(`${SHARE_PATH}/b/1.jpg`, (file) => file.readFile());
+
+  await expect(content).rejects.toThrow("symlink");
+});
+
 test("a name that did not decode as UTF-8 is skipped and counted", async () => {
   // This is how Node reads a GBK name, which APFS would refuse to create.
   writeFiles("1.jpg", Buffer.from([0xba, 0xa3, 0xb1, 0xdf]).toString());

@@ -9,6 +9,7 @@ import type { MediaTools } from "../media/mediaTools.ts";
 import type { IndexDatabase } from "../repositories/indexDatabase.ts";
 import type { StateDatabase } from "../repositories/stateDatabase.ts";
 import type { AskReport } from "./askReport.ts";
+import type { DiskWorkRunner } from "./diskWork.ts";
 import { ShareMap } from "./shareMap.ts";
 import { Visibility } from "./visibility.ts";
 
@@ -21,6 +22,7 @@ export interface AppContext {
   indexer: Indexer;
   mounts: Mounts;
   hasher: FileHasher;
+  diskWork: DiskWorkRunner;
   mediaTools: MediaTools;
 }
 

@@ -8,7 +8,6 @@ import { listMovedDuplicatePaths } from "../repositories/plans.ts";
 import type { DuplicatePair } from "../repositories/results.ts";
 import type { AskContext } from "./context.ts";
 import { findSidecars } from "./sidecars.ts";
-import { startDiskWorkTimer, waitWithTimeout } from "./timeouts.ts";
 
 const SIZE_GROUPS_PER_BATCH = 200;
 
@@ -74,26 +73,22 @@ export async function findDuplicateGroups(
   context: AskContext,
   candidateIds: number[],
 ): Promise<IndexedFile[][]> {
-  const { index, visibility, signal } = context;
-  const timer = startDiskWorkTimer(context);
-  const shouldStop = (): boolean => signal.aborted || timer.getRemainingMs() === 0;
+  const { index, visibility, diskWork } = context;
   const sizeGroups = await findEqualSizeGroups(index, candidateIds);
   const duplicateGroups: IndexedFile[][] = [];
 
-  for (const batch of chunk(sizeGroups, SIZE_GROUPS_PER_BATCH)) {
-    const files = await visibility.filterFiles(await getFilesByIds(index, batch.flat()));
-    for (const equalSizeFiles of Object.values(groupBy(files, (file) => file.size))) {
-      if (equalSizeFiles.length < 2) continue;
-      const comparison = groupByContent(context, equalSizeFiles, shouldStop);
-      const groups = await waitWithTimeout(comparison, timer.getRemainingMs(), signal);
-      if (!groups || shouldStop()) {
-        timer.reportTimeout();
-        return duplicateGroups;
+  await diskWork.run(context, async (shouldStop) => {
+    for (const batch of chunk(sizeGroups, SIZE_GROUPS_PER_BATCH)) {
+      if (shouldStop()) return;
+      const files = await visibility.filterFiles(await getFilesByIds(index, batch.flat()));
+      for (const equalSizeFiles of Object.values(groupBy(files, (file) => file.size))) {
+        if (equalSizeFiles.length < 2) continue;
+        duplicateGroups.push(...(await groupByContent(context, equalSizeFiles, shouldStop)));
       }
-      duplicateGroups.push(...groups);
     }
-  }
-  return duplicateGroups;
+  });
+  // A copy, because the comparison may still be running.
+  return [...duplicateGroups];
 }
 
 /**

@@ -11,7 +11,6 @@ import {
 import type { FileQuery } from "../repositories/results.ts";
 import { cacheEmbeddedTimes, getCaptureTimes } from "./captureTimes.ts";
 import type { AskContext } from "./context.ts";
-import { startDiskWorkTimer } from "./timeouts.ts";
 
 /** Rows are loaded in batches, so that memory and blocking time do not grow with the index. */
 const ROWS_PER_BATCH = 1000;
@@ -29,17 +28,15 @@ async function readCandidateTimes(
   { filter }: FileQuery,
   { from, to }: DateRange,
 ): Promise<void> {
-  const { index, signal } = context;
-  const timer = startDiskWorkTimer(context);
-  const shouldStop = (): boolean => signal.aborted || timer.getRemainingMs() === 0;
+  const { index, diskWork } = context;
   const ids = await findUndatedFileIds(index, filter, Date.parse(from ?? to ?? "") / 1000);
-  for (const batch of chunk(ids, ROWS_PER_BATCH)) {
-    if (!(await cacheEmbeddedTimes(context, await getFilesByIds(index, batch), shouldStop))) {
-      signal.throwIfAborted();
-      timer.reportTimeout();
-      return;
+  if (ids.length === 0) return;
+  await diskWork.run(context, async (shouldStop) => {
+    for (const batch of chunk(ids, ROWS_PER_BATCH)) {
+      if (shouldStop()) return;
+      await cacheEmbeddedTimes(context, await getFilesByIds(index, batch), shouldStop);
     }
-  }
+  });
 }
 
 async function filterByCaptureDate(

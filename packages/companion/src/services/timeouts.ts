@@ -1,8 +1,4 @@
 import { setTimeout } from "node:timers/promises";
-import { clamp } from "es-toolkit";
-import type { AskContext } from "./context.ts";
-
-const DISK_WORK_TIMEOUT_MS = 45_000;
 
 /** Returns null after `timeoutMs`. The work behind `promise` continues. */
 export async function waitWithTimeout<Result>(
@@ -19,21 +15,4 @@ export async function waitWithTimeout<Result>(
   } finally {
     timerController.abort();
   }
-}
-
-export interface DiskWorkTimer {
-  getRemainingMs: () => number;
-  /** Tells the user that the answer is incomplete. */
-  reportTimeout: () => void;
-}
-
-/** Limits work that reads many files. What it has read is cached, so a repeat gets further. */
-export function startDiskWorkTimer({ workDeadline, report }: AskContext): DiskWorkTimer {
-  const startTime = Date.now();
-  const timeoutMs = clamp(workDeadline - startTime, 0, DISK_WORK_TIMEOUT_MS);
-  return {
-    getRemainingMs: () => Math.max(0, startTime + timeoutMs - Date.now()),
-    reportTimeout: () =>
-      report.addNotice({ code: "search_incomplete", count: Math.ceil(timeoutMs / 1000) || 1 }),
-  };
 }

@@ -1,7 +1,7 @@
 import type { DsmClient } from "@homebay/dsm";
 import { type FileDetails, lookUpDetails, type PathLookup } from "@homebay/dsm/file-station";
-import { getParentPath } from "@homebay/shared";
-import { chunk, uniq } from "es-toolkit";
+import { splitPath } from "@homebay/shared";
+import { chunk, groupBy, uniq } from "es-toolkit";
 import { isCallFailure } from "../nas/failures.ts";
 import type { IndexedFile } from "../repositories/files.ts";
 import type { ShareMap } from "./shareMap.ts";
@@ -99,25 +99,27 @@ export class Visibility {
     return verdict;
   }
 
-  /** Directories go first, which saves the calls for the content of hidden ones. */
-  private async loadVerdicts(paths: readonly string[]): Promise<void> {
-    const shareRoots = paths.filter((path) => this.shares.findShare(path)?.realPath === path);
-    const parentPaths = uniq(paths.map(getParentPath));
-    await this.fetchVerdicts([
-      ...shareRoots,
-      ...parentPaths.flatMap((path) => this.shares.listPathChain(path)),
-    ]);
-    const visibleParents = new Set(
-      parentPaths.filter((path) => this.getVerdict(path).status === "visible"),
-    );
-    await this.fetchVerdicts(paths.filter((path) => visibleParents.has(getParentPath(path))));
+  /** True once an ancestor is known to be hidden or missing, which decides for `path` too. */
+  private hasUnavailableAncestor(path: string): boolean {
+    return this.shares.listPathChain(path).some((chainPath) => {
+      const status = this.entryVerdicts.get(chainPath)?.status;
+      return status === "hidden" || status === "missing";
+    });
   }
 
-  private async fetchVerdicts(paths: string[]): Promise<void> {
-    const unknownPaths = uniq(paths).filter((path) => !this.entryVerdicts.has(path));
-    for (const batches of chunk(chunk(unknownPaths, PATHS_PER_CALL), CONCURRENT_CALL_COUNT)) {
-      await Promise.all(batches.map((batch) => this.fetchBatch(batch)));
-    }
+  /** Shallow paths go first, which saves most calls for the content of hidden directories. */
+  private async loadVerdicts(paths: readonly string[]): Promise<void> {
+    const unknownPaths = uniq(paths.flatMap((path) => this.shares.listPathChain(path))).filter(
+      (path) => !this.entryVerdicts.has(path),
+    );
+    const pathsByDepth = groupBy(unknownPaths, (path) => splitPath(path).length);
+    const batches = chunk(Object.values(pathsByDepth).flat(), PATHS_PER_CALL);
+    const fetchBatches = async (): Promise<void> => {
+      for (let batch = batches.shift(); batch; batch = batches.shift()) {
+        await this.fetchBatch(batch.filter((path) => !this.hasUnavailableAncestor(path)));
+      }
+    };
+    await Promise.all(Array.from({ length: CONCURRENT_CALL_COUNT }, fetchBatches));
   }
 
   private async fetchBatch(paths: string[]): Promise<void> {

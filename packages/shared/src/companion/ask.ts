@@ -60,7 +60,7 @@ const askNoticeSchema = z.discriminatedUnion("code", [
   z.object({ code: z.literal("plan_too_large"), count: countSchema }),
   /** `count` of the caller's shares are still being scanned, so files can be missing. */
   z.object({ code: z.literal("index_incomplete"), count: countSchema }),
-  /** Reading capture dates or comparing files stopped after `count` seconds. A repeat continues. */
+  /** Reading capture dates or comparing files took over `count` seconds, and goes on unattended. */
   z.object({ code: z.literal("search_incomplete"), count: countSchema }),
 ]);
 export type AskNotice = z.infer<typeof askNoticeSchema>;

@@ -74,13 +74,15 @@ export async function getPlanList(
   context: RequestContext,
   pageRequest: PageRequest,
 ): Promise<PlanList> {
-  const { state, account } = context;
+  const { state, account, visibility } = context;
   const rows = await listPlans(state, account, {
     maxSequence: getMaxSequence(pageRequest),
     limit: pageRequest.limit + 1,
     cutoff: getRetentionCutoff(),
   });
   const page = toPage(rows, pageRequest.limit, (plan) => plan.sequence);
+  // One check for the page saves a DSM call for each title.
+  await visibility.findAccessiblePaths(page.items.flatMap(parseTitlePaths));
   const items = [];
   for (const plan of page.items) {
     items.push(await toPlanSummary(context, plan, await getStepTotals(state, plan.id)));

@@ -29,7 +29,8 @@ const notices = {
   result_truncated: "符合条件的文件太多，只处理了前 {{amount}} 个。请按文件夹或日期缩小范围",
   plan_too_large: "方案会超过 {{amount}} 步，因此没有生成。请按文件夹或年份分批整理",
   index_incomplete: "{{amount}} 个共享文件夹还在建立索引，结果可能不全，请稍后再问一次",
-  search_incomplete: "读取文件 {{amount}} 秒后暂停，结果可能不全。再问一次会接着处理",
+  search_incomplete:
+    "{{amount}} 秒内没有读完所有文件，结果可能不全。NAS 会在后台接着读，请稍后再问一次",
 } as const satisfies Record<AskNotice["code"], string>;
 
 const stages = {
