@@ -193,13 +193,19 @@ describe("the request to the provider", () => {
     );
   });
 
-  test("echoes reasoning_content for DeepSeek", async () => {
-    fixture.config.model.provider = "deepseek";
+  test.each(["deepseek", "moonshot"])(
+    "has reasoning_content in each reply for %s",
+    async (name) => {
+      fixture.config.model.provider = name;
+      const { conversationId } = await runOneTool();
 
-    await runOneTool();
+      await fixture.runTools([["list_directory", {}]], { conversationId });
 
-    expect(getChatRequests(fixture.model)[1].messages[2].reasoning_content).toBe("");
-  });
+      const { messages } = getChatRequests(fixture.model).at(-1);
+      const replies = messages.filter(({ role }) => role === "assistant");
+      expect(replies.map((reply) => reply.reasoning_content)).toEqual(["", ""]);
+    },
+  );
 
   test("turns thinking off for Qwen", async () => {
     fixture.config.model.provider = "qwen";

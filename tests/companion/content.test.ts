@@ -165,6 +165,29 @@ test("a content reply that is not JSON fails the ask", async () => {
   });
 });
 
+test.each(['{"number":"1","matches":true}', '[{"number":1,"matches":true},{"number":2,"mat'])(
+  "the content reply %s is understood",
+  async (text) => {
+    await writeAllowedFiles({ "/photo/a.jpg": PHOTO });
+
+    const { coverage } = await inspectAllFiles({ respondToContent: () => ({ text }) });
+
+    expect(coverage).toEqual({ checkedCount: 1, totalCount: 1 });
+  },
+);
+
+test("a file that the provider's moderation refuses does not fail the ask", async () => {
+  await writeAllowedFiles(ONE_OF_EACH_KIND);
+  const refusals = [createErrorReply(400, "Input data may contain inappropriate content.")];
+
+  const answer = await inspectAllFiles({
+    respondToContent: (request) => refusals.pop() ?? labelContent(request),
+  });
+
+  expect(answer.coverage).toEqual({ checkedCount: 2, totalCount: 3 });
+  expect(answer.notices).toContainEqual({ code: "content_unreadable", count: 1 });
+});
+
 test("an ask sends 48 images in calls of 8, and a follow-up sends only the rest", async () => {
   await writeAllowedFiles(
     Object.fromEntries(range(50).map((index) => [`/photo/${index}.jpg`, PHOTO])),

@@ -39,6 +39,7 @@ describe("a scripted model changes nothing", () => {
     ["a name without a stem", { find: "a" }],
     ["a name that is too long", { name_template: "长".repeat(90) }],
     ["an unknown placeholder", { name_template: "{constructor}" }],
+    ["a placeholder in double braces", { directory_template: "{{yyyy}}" }],
     ["a delete operation", { op: "delete" }],
   ])("invariant 10: by asking for %s", (_, rule) => expectNoChange(createPlanCalls(rule)));
 
@@ -63,6 +64,7 @@ describe("expansion", () => {
     [{ directory_template: "{yyyy}/{MM}/{dd}" }, "/photo/旅行/2026/02/17/IMG_20260217.JPG"],
     [{ name_template: "{parent}_{seq}" }, "/photo/旅行/旅行_001.JPG"],
     [{ name_template: "新.{ext}" }, "/photo/旅行/新.JPG"],
+    [{ name_template: "新.heic", result_id: 1 }, "/photo/旅行/新.JPG"],
     [{ name_template: "新.exe" }, "/photo/旅行/新.exe.JPG"],
     [{ find: "IMG_", replace: "$&{seq}" }, "/photo/旅行/$&{seq}20260217.JPG"],
   ])("%j gives %s", async (rule, expected) => {
@@ -84,10 +86,19 @@ describe("expansion", () => {
     });
   });
 
-  test("a rule that was already applied gives no plan", async () => {
-    fixture.writeFiles(["/photo/b.jpg", "/photo/b (1).jpg"]);
+  test.each([{ name_template: "b" }, { directory_template: "{ext}" }])(
+    "the rule %j gives no plan once it is applied",
+    async (rule) => {
+      fixture.writeFiles(["/photo/jpg/b.jpg", "/photo/jpg/b (1).jpg"]);
 
-    await expectNoChange(createPlanCalls({ name_template: "b" }));
+      await expectNoChange(createPlanCalls(rule));
+    },
+  );
+
+  test("an existing directory is used instead of creating one that differs in case", async () => {
+    fixture.writeFiles(["/photo/a.jpg", "/photo/DCIM/"]);
+
+    expect(await draftTargets({ directory_template: "dcim/x" })).toEqual(["/photo/DCIM/x/a.jpg"]);
   });
 
   test("{seq} counts in natural order", async () => {
@@ -99,14 +110,24 @@ describe("expansion", () => {
     ]);
   });
 
-  test("subtitles follow their video and share its number", async () => {
-    const names = ["a.mp4", "a.srt", "a.zh.ass", "a.txt", "a.b.mkv", "a.b.srt", "x/a.srt"];
+  test("subtitles and metadata follow their video and share its number", async () => {
+    const names = [
+      "a.mp4",
+      "a.mp4.vsmeta",
+      "a.srt",
+      "a.zh.forced.ass",
+      "a.txt",
+      "a.b.mkv",
+      "a.b.srt",
+      "x/a.srt",
+    ];
     fixture.writeFiles(names.map((name) => `/video/${name}`));
 
     expect(await draftTargets({ directory_template: "x" }, { extensions: ["mp4"] })).toEqual([
       "/video/x/a (1).mp4",
+      "/video/x/a (1).mp4.vsmeta",
       "/video/x/a (1).srt",
-      "/video/x/a (1).zh.ass",
+      "/video/x/a (1).zh.forced.ass",
     ]);
   });
 

@@ -19,6 +19,8 @@ describe("search_files", () => {
     [{ directories: ["Photo/海边/"] }, ["/photo/海边/a.JPG"]],
     [{ name_any: ["海边", "合同"] }, ["/documents/合同.pdf", "/photo/海边/a.JPG"]],
     [{ name_none: ["海边", "合同"] }, ["/video/b.mp4"]],
+    [{ extensions: "ＰＤＦ", limit: "5" }, ["/documents/合同.pdf"]],
+    [{ name_any: '["合同", ""]', types: "document" }, ["/documents/合同.pdf"]],
     [{ types: ["document"] }, ["/documents/合同.pdf"]],
     [{ extensions: [".jpg"] }, ["/photo/海边/a.JPG"]],
     [{ min_size_mb: 0.001 }, ["/video/b.mp4"]],
@@ -33,6 +35,16 @@ describe("search_files", () => {
     setMtime(fixture.simulator, "/video/b.mp4", "2020-01-31T17:00:00Z");
 
     expect(await fixture.searchPaths({ sort: "path", ...search })).toEqual(expected);
+  });
+
+  test.each([
+    ["/photo/dcim/100apple", "/photo/DCIM/100APPLE"],
+    ["/photo/2025春节,老家", "/photo/2025 春节，老家 "],
+    ["/photo/Café", "/photo/Cafe\u0301"],
+  ])("the directory %s stands for %s", async (text, directoryPath) => {
+    fixture.writeFiles([`${directoryPath}/a.jpg`]);
+
+    expect(await fixture.searchPaths({ directories: [text] })).toEqual([`${directoryPath}/a.jpg`]);
   });
 
   test("a capture date comes from metadata, else the name, else the mtime", async () => {
@@ -189,6 +201,15 @@ describe("find_duplicates", () => {
 
     expect(await fixture.admin.getResultPaths(await findDuplicates("oldest"))).toEqual([
       "/photo/a.mov",
+    ]);
+  });
+
+  test("the copy in another system's trash is not the one retained", async () => {
+    fixture.writeFiles({ "/video/.Trash-1000/a.mp4": "same", "/video/a.mp4": "same" });
+    setMtime(fixture.simulator, "/video/.Trash-1000/a.mp4", "2020-01-01T00:00:00Z");
+
+    expect(await fixture.admin.getResultPaths(await findDuplicates("oldest"))).toEqual([
+      "/video/.Trash-1000/a.mp4",
     ]);
   });
 

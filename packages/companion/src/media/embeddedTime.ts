@@ -10,16 +10,20 @@ import { readVideoMetadata } from "./videoMetadata.ts";
 
 const IMAGE_HEADER_BYTES = 128 * 1024;
 /** These formats can store EXIF anywhere in the file, so the library has to do the reading. */
-const HEIF_EXTENSIONS = ["heic", "heif", "avif"];
+const CONTAINER_EXTENSIONS = ["heic", "heif", "avif", "webp"];
 
 async function readImageTime(file: FileHandle, localPath: string): Promise<CaptureTime | null> {
   const header = await readBytes(file, IMAGE_HEADER_BYTES);
-  const options = { expanded: true as const, includeTags: { exif: ["DateTimeOriginal"] } };
+  const options = {
+    expanded: true as const,
+    includeTags: { exif: ["DateTimeOriginal", "DateTimeDigitized"] },
+  };
   try {
-    const tags = HEIF_EXTENSIONS.includes(getFileExtension(localPath))
+    const tags = CONTAINER_EXTENSIONS.includes(getFileExtension(localPath))
       ? await ExifReader.load(localPath, { ...options, length: "auto", includeOffsets: true })
       : ExifReader.load(header, options);
-    return parseMetadataTime(tags.exif?.DateTimeOriginal?.description ?? "");
+    const tag = tags.exif?.DateTimeOriginal ?? tags.exif?.DateTimeDigitized;
+    return parseMetadataTime(tag?.description ?? "");
   } catch {
     // The library throws for an unknown format and for an image without metadata.
     return null;

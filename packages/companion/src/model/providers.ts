@@ -5,10 +5,13 @@ import type { ModelConfig } from "../config.ts";
 
 type RequestBody = Record<string, unknown>;
 
-/** DeepSeek rejects a tool call without `reasoning_content`, and the SDK omits an empty one. */
+/**
+ * A thinking model rejects an assistant message without `reasoning_content`. The SDK omits an empty
+ * one, and earlier answers are stored without theirs.
+ */
 function addReasoningContent(body: RequestBody): RequestBody {
   const messages = (body.messages as RequestBody[]).map((message) =>
-    message.tool_calls ? { reasoning_content: "", ...message } : message,
+    message.role === "assistant" ? { reasoning_content: "", ...message } : message,
   );
   return { ...body, messages };
 }
@@ -20,6 +23,7 @@ function disableThinking(body: RequestBody): RequestBody {
 
 const REQUEST_TRANSFORMS: Partial<Record<ModelConfig["provider"], typeof disableThinking>> = {
   deepseek: addReasoningContent,
+  moonshot: addReasoningContent,
   qwen: disableThinking,
 };
 

@@ -10,6 +10,8 @@ import type { AskContext } from "./context.ts";
 import { findSidecars } from "./sidecars.ts";
 
 const SIZE_GROUPS_PER_BATCH = 200;
+/** Other programs empty `.Trash-1000`, `.stversions` and `$RECYCLE.BIN`. */
+const SYSTEM_PATH_PATTERN = /\/[.$]/;
 
 export const RETENTION_RULES = ["oldest", "newest", "shortest_path", "none"] as const;
 export type RetentionRule = (typeof RETENTION_RULES)[number];
@@ -106,7 +108,7 @@ export async function selectDuplicatePairs(
   const getSidecars = (path: string): IndexedFile[] => sidecarsByPath.get(path) ?? [];
   const pairs = groups.flatMap((group) => {
     const [retained, ...copies] = sortBy(group, [
-      ({ path }) => movedPaths.has(path),
+      ({ path }) => movedPaths.has(path) || SYSTEM_PATH_PATTERN.test(path),
       ({ path }) => -getSidecars(path).length,
       ({ mtime }) => MTIME_SORT_FACTORS[rule] * mtime,
       ({ path }) => path.length,

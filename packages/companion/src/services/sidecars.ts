@@ -3,8 +3,8 @@ import { groupBy } from "es-toolkit";
 import { type IndexedFile, listFilesInDirectory } from "../repositories/files.ts";
 import type { RequestContext } from "./context.ts";
 
-const SUBTITLE_EXTENSIONS = ["srt", "ass", "ssa", "vtt", "sub", "idx"];
-const METADATA_EXTENSIONS = ["xmp", "aae"];
+const SUBTITLE_EXTENSIONS = ["srt", "ass", "ssa", "vtt", "smi", "sup", "sub", "idx"];
+const METADATA_EXTENSIONS = ["xmp", "aae", "nfo", "vsmeta"];
 const LIVE_PHOTO_STILL_EXTENSIONS = ["heic", "jpg", "jpeg"];
 const LIVE_PHOTO_VIDEO_EXTENSION = "mov";
 
@@ -46,10 +46,10 @@ function createSidecarFinder(directoryFiles: IndexedFile[]): SidecarFinder {
   );
   const filesByOwnerKey = new Map<string, IndexedFile[]>();
   for (const file of directoryFiles) {
-    // The owner of a.srt or a.jpg.xmp is its stem; a.zh.srt has a language to remove first.
+    // The owner of a.srt or a.jpg.xmp is its stem; a.zh.srt and a.zh.forced.srt have labels too.
     const stem = getStem(file.name);
-    const key = ownerKeys.has(stem) ? stem : getStem(stem);
-    if (!ownerKeys.has(key)) continue;
+    const key = [stem, getStem(stem), getStem(getStem(stem))].find((name) => ownerKeys.has(name));
+    if (key === undefined) continue;
     const files = filesByOwnerKey.get(key) ?? [];
     files.push(file);
     filesByOwnerKey.set(key, files);

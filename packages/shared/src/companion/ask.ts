@@ -46,7 +46,7 @@ const askNoticeSchema = z.discriminatedUnion("code", [
   z.object({ code: z.literal("content_sent"), kind: contentKindSchema, count: countSchema }),
   /** No policy allows sending `count` files, so only their metadata was used. */
   z.object({ code: z.literal("content_blocked"), kind: contentKindSchema, count: countSchema }),
-  /** `count` files are damaged, of an unsupported format, or may not be downloaded. */
+  /** `count` files are damaged, unsupported, barred from download or refused by the provider. */
   z.object({ code: z.literal("content_unreadable"), count: countSchema }),
   /** `count` images or videos were not checked, because no vision model is configured. */
   z.object({ code: z.literal("vision_unavailable"), count: countSchema }),

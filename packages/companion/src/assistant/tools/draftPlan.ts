@@ -5,6 +5,7 @@ import { findRetainedFiles } from "../../services/duplicates.ts";
 import { draftPlan, refuseOversizedPlan } from "../../services/plans/draftPlan.ts";
 import type { PlanRule } from "../../services/plans/ruleExpansion.ts";
 import { defineTool } from "./tool.ts";
+import { createListSchema } from "./toolArguments.ts";
 import { expandFileResult, requireFileResult, resultNumberSchema } from "./toolResults.ts";
 
 const textSchema = z.string().max(500).optional();
@@ -50,11 +51,9 @@ export const draftPlanTool = defineTool({
     "{seq} (001, 002...). A request has one plan: a second call replaces the first.",
   inputSchema: z.strictObject({
     title: z.string().trim().min(1).max(60).describe('Short and in Chinese: "素材按月整理".'),
-    rules: z
-      .array(ruleSchema)
-      .min(1)
-      .max(10)
-      .describe("A file follows the first rule that has it."),
+    rules: createListSchema(z.array(ruleSchema).min(1).max(10)).describe(
+      "A file follows the first rule that has it.",
+    ),
   }),
   stage: "planning",
   async execute(context, input) {

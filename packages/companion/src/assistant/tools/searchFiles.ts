@@ -7,6 +7,7 @@ import { getCaptureTimes } from "../../services/captureTimes.ts";
 import type { AskContext } from "../../services/context.ts";
 import { searchFiles } from "../../services/search.ts";
 import { defineTool } from "./tool.ts";
+import { createDateSchema, createListSchema } from "./toolArguments.ts";
 import { resolveDirectory } from "./toolPaths.ts";
 import { saveFileResult } from "./toolResults.ts";
 
@@ -14,13 +15,11 @@ const MAX_VERIFIED_COUNT = 1000;
 const MAX_LIST_LENGTH = 20;
 const MEGABYTE = 1024 * 1024;
 
-const termsSchema = z.array(z.string().trim().min(1).max(100)).max(MAX_LIST_LENGTH).optional();
-const dateSchema = z.string().pipe(z.iso.date()).optional();
+const termSchema = z.coerce.string().trim().min(1).max(100);
+const termsSchema = createListSchema(z.array(termSchema).max(MAX_LIST_LENGTH)).optional();
 
 const inputSchema = z.strictObject({
-  directories: z
-    .array(z.string())
-    .max(MAX_LIST_LENGTH)
+  directories: createListSchema(z.array(z.string()).max(MAX_LIST_LENGTH))
     .optional()
     .describe("Searched with their subdirectories. Omit it to search all shares."),
   name_any: termsSchema.describe(
@@ -28,16 +27,16 @@ const inputSchema = z.strictObject({
       'Literal, case-insensitive, no wildcards. Give short synonyms: ["海边","沙滩","beach"].',
   ),
   name_none: termsSchema.describe("Excludes files that contain any of these, matched likewise."),
-  types: z.array(z.enum(FILE_TYPES)).max(FILE_TYPES.length).optional(),
+  types: createListSchema(z.array(z.enum(FILE_TYPES)).max(FILE_TYPES.length)).optional(),
   extensions: termsSchema.describe('Such as ["pdf","docx"].'),
-  min_size_mb: z.number().nonnegative().optional(),
+  min_size_mb: z.coerce.number().nonnegative().optional(),
   // Models fill in 0 for an argument that they mean to leave out.
-  max_size_mb: z
+  max_size_mb: z.coerce
     .number()
     .refine((size) => size > 0, "Omit it for no limit. For empty files, use 0.0000001.")
     .optional(),
-  date_from: dateSchema.describe("First day, as YYYY-MM-DD."),
-  date_to: dateSchema.describe("Last day, as YYYY-MM-DD."),
+  date_from: createDateSchema("first").optional().describe("First day, as YYYY-MM-DD."),
+  date_to: createDateSchema("last").optional().describe("Last day, as YYYY-MM-DD."),
   date_field: z
     .enum(["captured", "modified"])
     .default("captured")
@@ -48,11 +47,11 @@ const inputSchema = z.strictObject({
     .describe(
       "Only when the user asks for an order. Without it, the files shown are newest first.",
     ),
-  limit: z
+  limit: z.coerce
     .number()
     .int()
-    .min(1)
-    .max(MAX_VERIFIED_COUNT)
+    .min(1, "Omit it for all matches.")
+    .max(MAX_VERIFIED_COUNT, "Omit it for all matches.")
     .optional()
     .describe("Only for a top-N request. It also limits any plan made from the result."),
 });
@@ -76,7 +75,12 @@ async function toFileQuery(
     anyTerms: input.name_any,
     excludedTerms: input.name_none,
     types: input.types,
-    extensions: input.extensions?.map((text) => text.replace(/^\*?\./, "").toLowerCase()),
+    extensions: input.extensions?.map((text) =>
+      text
+        .normalize("NFKC")
+        .replace(/^\*?\./, "")
+        .toLowerCase(),
+    ),
     minSize: input.min_size_mb && input.min_size_mb * MEGABYTE,
     maxSize: input.max_size_mb && input.max_size_mb * MEGABYTE,
   };

@@ -1,6 +1,7 @@
 import type { AskProgress } from "@homebay/shared/companion";
 import { z } from "zod";
 import type { AskContext } from "../../services/context.ts";
+import { normalizeStructure } from "./toolArguments.ts";
 
 export type ToolOutput = Record<string, unknown>;
 
@@ -21,24 +22,13 @@ interface ToolDefinition<Input> {
 
 export class MalformedCallError extends Error {}
 
-/** Models often send null or "" for an optional argument that they mean to leave out. */
-function removeEmptyArguments(value: unknown): unknown {
-  if (Array.isArray(value)) return value.map(removeEmptyArguments);
-  if (typeof value !== "object" || value === null) return value;
-  return Object.fromEntries(
-    Object.entries(value)
-      .filter(([, argument]) => argument !== null && argument !== "")
-      .map(([name, argument]) => [name, removeEmptyArguments(argument)]),
-  );
-}
-
 export function defineTool<Input>(definition: ToolDefinition<Input>): Tool {
   const { description, inputSchema, stage } = definition;
   return {
     description,
     inputSchema,
     async execute(context, input) {
-      const result = inputSchema.safeParse(removeEmptyArguments(input ?? {}));
+      const result = inputSchema.safeParse(normalizeStructure(input ?? {}));
       if (!result.success) throw new MalformedCallError(z.prettifyError(result.error));
       context.report.setProgress(stage);
       return definition.execute(context, result.data);

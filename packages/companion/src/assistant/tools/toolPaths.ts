@@ -3,6 +3,7 @@ import { trim } from "es-toolkit";
 import { ToolError } from "../../errors.ts";
 import { isReservedName } from "../../file-index/paths.ts";
 import type { AskContext } from "../../services/context.ts";
+import { createSpellingResolver } from "../../services/directorySpelling.ts";
 
 /** Returns the File Station path to show to the model, for a path that is visible to the caller. */
 export function disclosePath({ shares, report }: AskContext, path: string): string {
@@ -11,13 +12,12 @@ export function disclosePath({ shares, report }: AskContext, path: string): stri
 }
 
 /** Returns the real path, or null for the root. A hidden directory answers like a missing one. */
-export async function resolveDirectory(
-  { shares, visibility, indexer }: AskContext,
-  text: string,
-): Promise<string | null> {
+export async function resolveDirectory(context: AskContext, text: string): Promise<string | null> {
+  const { shares, visibility, indexer } = context;
   const nasPath = `/${trim(text, "/")}`;
   if (nasPath === ROOT_PATH) return null;
-  const path = shares.toRealPath(nasPath);
+  const requestedPath = shares.toRealPath(nasPath);
+  const path = requestedPath && (await createSpellingResolver(context)(requestedPath));
   if (
     !path ||
     splitPath(path).some(isReservedName) ||

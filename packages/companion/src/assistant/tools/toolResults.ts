@@ -21,10 +21,10 @@ const SAMPLE_COUNT = 10;
 const BYTE_UNITS = ["B", "KB", "MB", "GB", "TB"];
 
 /** The model uses short IDs such as "r2", which it copies more reliably than UUIDs. */
-export const resultNumberSchema = z
+export const resultNumberSchema = z.coerce
   .string()
   .describe("The result_id that an earlier tool call returned. Never guess it.")
-  .transform((resultId) => Number(/^r(\d{1,9})$/.exec(resultId)?.[1] ?? 0));
+  .transform((resultId) => Number(/^r?(\d{1,9})$/i.exec(resultId)?.[1] ?? 0));
 
 /** Models convert units unreliably, so they get sizes that they can quote. */
 export function formatSize(bytes: number): string {

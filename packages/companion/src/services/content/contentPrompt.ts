@@ -18,17 +18,13 @@ phone numbers or addresses.
 Reply with this JSON and nothing else:
 {"files":[{"number":1,"matches":true,"tags":["海边","日落"]}]}`;
 
-const replySchema = z.object({
-  files: z.array(
-    z.object({
-      number: z.number().int(),
-      matches: z.boolean(),
-      tags: z
-        .array(z.string().transform((tag) => truncateText(tag, MAX_TAG_LENGTH)))
-        .default([])
-        .transform((tags) => tags.slice(0, MAX_TAG_COUNT)),
-    }),
-  ),
+const labelSchema = z.object({
+  number: z.coerce.number().int(),
+  matches: z.boolean(),
+  tags: z
+    .array(z.string().transform((tag) => truncateText(tag, MAX_TAG_LENGTH)))
+    .default([])
+    .transform((tags) => tags.slice(0, MAX_TAG_COUNT)),
 });
 
 /** Files are numbered from 1 and go without their names. */
@@ -47,10 +43,17 @@ export function createContentMessage(
   return [{ type: "text", text: `Question: ${question}` }, ...fileParts];
 }
 
-/** Providers differ in their JSON modes, so the reply is plain text, often in a code fence. */
-export function parseContentReply(text: string): z.infer<typeof replySchema>["files"] {
-  const json = text.slice(text.indexOf("{"), text.lastIndexOf("}") + 1);
-  const [, reply] = attempt(() => replySchema.parse(JSON.parse(json)));
-  if (!reply) throw new AskError("model_invalid_response", "The content reply is not valid JSON");
-  return reply.files;
+/**
+ * Providers differ in their JSON modes, so the reply is plain text. Only its innermost objects are
+ * read, because models add a code fence or leave out the object around them.
+ */
+export function parseContentReply(text: string): z.infer<typeof labelSchema>[] {
+  const labels = (text.match(/\{[^{}]*\}/g) ?? []).flatMap((json) => {
+    const [, label] = attempt(() => labelSchema.parse(JSON.parse(json)));
+    return label ?? [];
+  });
+  if (labels.length === 0) {
+    throw new AskError("model_invalid_response", "The content reply holds no label");
+  }
+  return labels;
 }

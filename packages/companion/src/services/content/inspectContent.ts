@@ -2,6 +2,7 @@ import { getParentPath } from "@homebay/shared";
 import { type ContentKind, contentKindSchema } from "@homebay/shared/companion";
 import { partition } from "es-toolkit";
 import type { ModelConfig } from "../../config.ts";
+import { AskError } from "../../errors.ts";
 import { getAttributes, saveAttributes } from "../../repositories/fileAttributes.ts";
 import type { IndexedFile } from "../../repositories/files.ts";
 import type { AskContext } from "../context.ts";
@@ -15,6 +16,8 @@ const LIMITS: Record<ContentKind, { perAsk: number; perCall: number }> = {
   document: { perAsk: 10, perCall: 1 },
   video: { perAsk: 6, perCall: 1 },
 };
+/** No more content is sent once the provider has refused this many calls. */
+const MAX_REFUSAL_COUNT = 3;
 
 export interface InspectionOutcome {
   labels: ContentLabel[];
@@ -29,6 +32,15 @@ interface Job {
   context: AskContext;
   kind: ContentKind;
   outcome: InspectionOutcome;
+  refusals: AskError[];
+}
+
+/** Moderation refuses ordinary photos too, with HTTP 400 or with a reply in prose. */
+function isRefusal(error: unknown): error is AskError {
+  return (
+    error instanceof AskError &&
+    (error.code === "model_request_rejected" || error.code === "model_invalid_response")
+  );
 }
 
 /** Takes files off `queue` until `count` of them were readable. */
@@ -58,20 +70,26 @@ async function inspectSample(
   question: string,
   files: IndexedFile[],
 ): Promise<void> {
-  const { context, kind, outcome } = job;
+  const { context, kind, outcome, refusals } = job;
   const { index, report } = context;
   const { perAsk, perCall } = LIMITS[kind];
   const taggedIds = new Set((await getAttributes(index, "tags", files)).keys());
   const queue = orderForSampling(files, taggedIds);
   const totalCount = Math.min(perAsk, report.sentCounts[kind] + queue.length);
 
-  for (;;) {
+  while (refusals.length < MAX_REFUSAL_COUNT) {
     report.setProgress("inspecting", report.sentCounts[kind], totalCount);
     const batch = await loadBatch(job, queue, Math.min(perCall, perAsk - report.sentCounts[kind]));
-    const labels = await sendContent(context, model, question, batch);
-    if (labels.length === 0) return;
-    outcome.labels.push(...labels);
-    await saveTags(context, labels);
+    try {
+      const labels = await sendContent(context, model, question, batch);
+      if (labels.length === 0) return;
+      outcome.labels.push(...labels);
+      await saveTags(context, labels);
+    } catch (error) {
+      if (!isRefusal(error)) throw error;
+      refusals.push(error);
+      outcome.unreadablePaths.push(...batch.map(({ file }) => file.path));
+    }
   }
 }
 
@@ -89,6 +107,7 @@ export async function inspectContent(
     blockedCount: 0,
     withoutModelCount: 0,
   };
+  const refusals: AskError[] = [];
 
   for (const kind of contentKindSchema.options) {
     const [allowed, blocked] = partition(
@@ -100,10 +119,12 @@ export async function inspectContent(
     if (allowed.length === 0) continue;
 
     const model = kind === "document" ? config.model : config.visionModel;
-    if (model) await inspectSample({ context, kind, outcome }, model, question, allowed);
+    if (model) await inspectSample({ context, kind, outcome, refusals }, model, question, allowed);
     else outcome.withoutModelCount += allowed.length;
   }
 
+  // When every call is refused, the cause is more likely the model's name than the content.
+  if (refusals[0] && outcome.labels.length === 0) throw refusals[0];
   report.addNotice({ code: "content_unreadable", count: outcome.unreadablePaths.length });
   report.addNotice({ code: "vision_unavailable", count: outcome.withoutModelCount });
   return outcome;

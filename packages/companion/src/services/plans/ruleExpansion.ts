@@ -7,6 +7,7 @@ import type { IndexedFile } from "../../repositories/files.ts";
 import type { NewStep } from "../../repositories/planSteps.ts";
 import { cacheEmbeddedTimes, getCaptureTimes } from "../captureTimes.ts";
 import type { AskContext } from "../context.ts";
+import { createSpellingResolver } from "../directorySpelling.ts";
 import type { ShareMap } from "../shareMap.ts";
 import type { FileGroup } from "./fileGroups.ts";
 import { TargetDirectory } from "./targetDirectory.ts";
@@ -61,9 +62,12 @@ function expandDirectory(
   if (!template) return sourceDirectory;
 
   const expandedPath = trimEnd(expandTemplate(template.replace(/^\.\//, ""), values), "/");
-  const nasPath = template.startsWith("/")
-    ? expandedPath
-    : `${shares.toNasPath(sourceDirectory)}/${expandedPath}`;
+  const isRelative = !template.startsWith("/");
+  const sourceNasPath = shares.toNasPath(sourceDirectory);
+  // A repeated rule must not move 2025-01/a.jpg to 2025-01/2025-01/a.jpg.
+  if (isRelative && sourceNasPath.endsWith(`/${expandedPath}`)) return sourceDirectory;
+
+  const nasPath = isRelative ? `${sourceNasPath}/${expandedPath}` : expandedPath;
   const path = shares.toRealPath(nasPath);
   if (!path || !isPlannablePath(path)) {
     throw new ToolError(
@@ -123,13 +127,15 @@ function createSteps(
 export async function expandRules(context: AskContext, groups: Group[]): Promise<NewStep[]> {
   const { mounts, shares, visibility, timeZone } = context;
   const captureTimes = await loadCaptureTimes(context, groups);
-  const targets = groups.map((group) => {
+  const resolveSpelling = createSpellingResolver(context);
+  const targets = [];
+  for (const group of groups) {
     const { rule, primary } = group;
     const time = captureTimes.get(primary.id) ?? formatEpochSeconds(primary.mtime);
     const values = getTemplateValues(primary, toLocalDate(time, timeZone), rule);
-    const directoryPath = expandDirectory(shares, group, values);
-    return { group, values, sourcePath: primary.path, directoryPath };
-  });
+    const directoryPath = await resolveSpelling(expandDirectory(shares, group, values));
+    targets.push({ group, values, sourcePath: primary.path, directoryPath });
+  }
   await assertUsableTargets(context, targets);
 
   const loadDirectory = memoize(async (path: string) => {

@@ -2,6 +2,7 @@ import {
   type FileType,
   getBaseName,
   getFileExtension,
+  getFileType,
   getParentPath,
   splitFileName,
 } from "@homebay/shared";
@@ -57,23 +58,24 @@ export function getTemplateValues(
 
 /** One pass, so that braces inside a substituted name stay text. */
 export function expandTemplate(template: string, values: TemplateValues): string {
-  return template.replace(/\{([^{}]*)\}/g, (placeholder, name: string) => {
-    const value = values.get(name);
-    if (value === undefined)
-      throw new ToolError(`Unknown placeholder ${placeholder} in ${template}`);
-    return value;
+  // `{{yyyy}}` and `${yyyy}` match as a whole, so they are refused instead of giving odd names.
+  return template.replace(/\$?\{+[^{}]*\}+/g, (placeholder) => {
+    const value = values.get(placeholder.slice(1, -1));
+    if (value !== undefined) return value;
+    const placeholders = Array.from(values.keys(), (name) => `{${name}}`).join(" ");
+    throw new ToolError(`Unknown placeholder ${placeholder} in ${template}. Use ${placeholders}.`);
   });
 }
 
 /** Models often write the extension into the template, although it is always kept. */
 export function expandStem(
-  { nameTemplate }: NamingRule,
+  { nameTemplate = "{stem}" }: NamingRule,
   values: TemplateValues,
   sequenceNumber: string,
 ): string {
-  const extensionSuffix = [".{ext}", `.${values.get("ext") ?? ""}`].find((suffix) =>
-    nameTemplate?.toLowerCase().endsWith(suffix),
-  );
-  const template = extensionSuffix ? nameTemplate?.slice(0, -extensionSuffix.length) : nameTemplate;
-  return expandTemplate(template ?? "{stem}", new Map(values).set("seq", sequenceNumber));
+  const extension = getFileExtension(nameTemplate);
+  const hasExtension =
+    ["{ext}", values.get("ext")].includes(extension) || getFileType(nameTemplate) !== "other";
+  const template = hasExtension ? splitFileName(nameTemplate).stem : nameTemplate;
+  return expandTemplate(template, new Map(values).set("seq", sequenceNumber));
 }

@@ -21,7 +21,8 @@ const notices = {
   content_sent: "已将 {{amount}} 个{{kind}}文件的内容发送给模型服务商",
   content_blocked:
     "隐私规则不允许发送 {{amount}} 个{{kind}}文件的内容，只用了名称、大小和日期。管理员可以按文件夹开启",
-  content_unreadable: "{{amount}} 个文件已损坏、格式不支持或不允许下载，未能查看，请自行打开确认",
+  content_unreadable:
+    "{{amount}} 个文件已损坏、格式不支持、不允许下载或被模型服务商拒绝，未能查看，请自行打开确认",
   vision_unavailable:
     "容器未配置视觉模型，{{amount}} 个图片或视频未能查看。请管理员设置 VISION_NAME",
   daily_transfer_limit: "24 小时内已发送 {{amount}} 个文件，达到上限，请明天再继续",
