@@ -20,5 +20,4 @@ COPY --from=build /build/packages/companion/package.json ./
 COPY --from=build /build/packages/companion/dist dist
 ENV NODE_ENV=production
 VOLUME /data
-# Without this flag, V8 lets garbage grow close to the container's memory limit.
-CMD ["node", "--optimize-for-size", "dist/main.js"]
+CMD ["node", "dist/main.js"]

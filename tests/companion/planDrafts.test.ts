@@ -125,9 +125,9 @@ describe("expansion", () => {
 
     expect(await draftTargets({ directory_template: "x" }, { extensions: ["mp4"] })).toEqual([
       "/video/x/a (1).mp4",
-      "/video/x/a (1).mp4.vsmeta",
       "/video/x/a (1).srt",
       "/video/x/a (1).zh.forced.ass",
+      "/video/x/a (1).mp4.vsmeta",
     ]);
   });
 

@@ -9,8 +9,8 @@ import type { ScanRequest } from "./scanner.ts";
 
 const RESCAN_AGE_MS = 60_000;
 const FULL_RESCAN_AGE_MS = 24 * 3_600_000;
-/** A scan allocates fast, and V8 would grow this part of the heap to 48 MB and keep it. */
-const WORKER_RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 12 };
+/** After a longer scan the worker is ended, because it would keep the large heap that it grew. */
+const LONG_SCAN_MS = 2000;
 
 export interface IndexWorkerData {
   mountOptions: MountOptions;
@@ -117,8 +117,13 @@ export class Indexer {
     if (this.isStopped()) return;
     const { mountOptions, createIndexWorker } = this.options;
     const workerData: IndexWorkerData = { mountOptions, stopFlag: this.stopFlag };
-    this.worker ??= createIndexWorker({ workerData, resourceLimits: WORKER_RESOURCE_LIMITS });
+    this.worker ??= createIndexWorker({ workerData });
+    const startTime = performance.now();
     this.worker.postMessage(request);
     await once(this.worker, "message");
+    if (performance.now() - startTime < LONG_SCAN_MS) return;
+
+    await this.worker.terminate();
+    this.worker = null;
   }
 }

@@ -12,8 +12,12 @@ const IMAGE_HEADER_BYTES = 128 * 1024;
 /** These formats can store EXIF anywhere in the file, so the library has to do the reading. */
 const CONTAINER_EXTENSIONS = ["heic", "heif", "avif", "webp"];
 
+/** A new buffer for each of many files would pile up tens of megabytes between collections. */
+const idleBuffers: Buffer[] = [];
+
 async function readImageTime(file: FileHandle, localPath: string): Promise<CaptureTime | null> {
-  const header = await readBytes(file, IMAGE_HEADER_BYTES);
+  const buffer = idleBuffers.pop() ?? Buffer.alloc(IMAGE_HEADER_BYTES);
+  const header = await readBytes(file, buffer);
   const options = {
     expanded: true as const,
     includeTags: { exif: ["DateTimeOriginal", "DateTimeDigitized"] },
@@ -27,6 +31,8 @@ async function readImageTime(file: FileHandle, localPath: string): Promise<Captu
   } catch {
     // The library throws for an unknown format and for an image without metadata.
     return null;
+  } finally {
+    idleBuffers.push(buffer);
   }
 }
 

@@ -12,6 +12,6 @@ export function detectFileType(bytes: Uint8Array): Promise<FileTypeResult | unde
 
 /** Any image format passes as an image: chat apps save PNG data under a `.jpg` name. */
 export async function hasMediaSignature(file: FileHandle, type: FileType): Promise<boolean> {
-  const detectedType = await detectFileType(await readBytes(file, SIGNATURE_BYTES));
+  const detectedType = await detectFileType(await readBytes(file, Buffer.alloc(SIGNATURE_BYTES)));
   return detectedType?.mime.startsWith(`${type}/`) ?? false;
 }

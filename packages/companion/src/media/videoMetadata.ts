@@ -17,7 +17,9 @@ async function analyzeVideo(file: FileHandle): Promise<GeneralTrack | undefined>
   try {
     const result = await mediaInfo.analyzeData(size, (length, position) => {
       chunkCount += 1;
-      return chunkCount > MAX_CHUNK_COUNT ? new Uint8Array() : readBytes(file, length, position);
+      return chunkCount > MAX_CHUNK_COUNT
+        ? new Uint8Array()
+        : readBytes(file, Buffer.alloc(length), position);
     });
     return result.media?.track.find((track) => track["@type"] === "General");
   } catch (cause) {
