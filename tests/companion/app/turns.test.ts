@@ -63,6 +63,15 @@ test("a lost request ends as not found", async () => {
   expect((await completeTurn()).status).toEqual({ state: "rejected", code: "not_found" });
 });
 
+test("a withheld answer ends its turn, and a retry starts a new ask", async () => {
+  companion.state.answerOverrides = { state: "pending" };
+  rejectRequests(companion, "GET /ask/{id}", "expired");
+
+  await completeTurn(await completeTurn());
+
+  expect(companion.state.asks.size).toBe(2);
+});
+
 test.each([
   ["lost", null],
   ["malformed", {}],

@@ -7,8 +7,12 @@ import {
   type SizeResultPage,
   sizeResultPageSchema,
 } from "@homebay/shared/companion";
+import { flatMapAsync, range } from "es-toolkit";
 import type { NasSession } from "../../stores/sessions.ts";
 import { sendCompanionRequest } from "./request.ts";
+
+/** Each page waits for several DSM calls and for its capture dates. A search has five pages. */
+const CONCURRENT_PAGE_COUNT = 5;
 
 export function getFileResultPage(
   session: NasSession,
@@ -31,16 +35,16 @@ export function getSizeResultPage(
 }
 
 /** Returns every file of the result that is still at its path. */
-export async function listResultFiles(
+export function listResultFiles(
   session: NasSession,
   resultId: string,
+  fileCount: number,
 ): Promise<ResultFile[]> {
-  const files: ResultFile[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await getFileResultPage(session, resultId, { cursor, limit: MAX_PAGE_SIZE });
-    files.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor !== undefined);
-  return files;
+  const loadFiles = async (firstIndex: number): Promise<ResultFile[]> => {
+    const query = { cursor: String(firstIndex), limit: MAX_PAGE_SIZE };
+    return (await getFileResultPage(session, resultId, query)).items;
+  };
+  return flatMapAsync(range(0, fileCount, MAX_PAGE_SIZE), loadFiles, {
+    concurrency: CONCURRENT_PAGE_COUNT,
+  });
 }

@@ -3,7 +3,11 @@ import { randomUUID } from "expo-crypto";
 import { AccessibilityInfo } from "react-native";
 import { createStore } from "zustand";
 import { cancelAsk, getAsk, submitAsk } from "../../api/companion/ask.ts";
-import { CompanionError, hasCompanionErrorCode } from "../../api/companion/errors.ts";
+import {
+  CompanionError,
+  hasCompanionErrorCode,
+  isExpiryError,
+} from "../../api/companion/errors.ts";
 import { playHaptic } from "../../lib/haptics.ts";
 import type { NasSession } from "../../stores/sessions.ts";
 import { readRecord } from "../../stores/storedRecord.ts";
@@ -58,7 +62,9 @@ async function submitTurn(
 export function startTurn(session: NasSession, text: string, replacedTurn?: AskTurn): void {
   if (findUnfinishedTurn(session)) return;
   // The ID is the idempotency key: if the first request arrives late, the retry starts no second ask.
-  const id = replacedTurn?.status.state === "rejected" ? replacedTurn.id : randomUUID();
+  const isUndelivered =
+    replacedTurn?.status.state === "rejected" && replacedTurn.status.code !== "expired";
+  const id = isUndelivered ? replacedTurn.id : randomUUID();
   const turn: AskTurn = {
     id,
     conversationId: readRecord(getConversationRecord(session))[0]?.conversationId ?? id,
@@ -82,8 +88,8 @@ export async function pollTurn(
     applyResponse(session, response);
     return response.progress;
   } catch (error) {
-    if (!hasCompanionErrorCode(error, "not_found")) throw error;
-    if (!wasSubmitting) setTurnStatus(session, id, { state: "rejected", code: "not_found" });
+    if (!(error instanceof CompanionError) || !isExpiryError(error)) throw error;
+    if (!wasSubmitting) setTurnStatus(session, id, { state: "rejected", code: error.code });
     return null;
   }
 }

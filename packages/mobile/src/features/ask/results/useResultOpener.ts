@@ -28,7 +28,7 @@ export function useResultOpener({
   const navigation = useNavigation();
 
   async function openResult(openEntries: OpenEntries): Promise<void> {
-    const entries = await listResultFiles(session, resultId);
+    const entries = await listResultFiles(session, resultId, itemCount);
     if (entries.length === 0) throw new UserFacingError(t("ask.results.moved"));
     // A large result takes a while, and the user may have gone elsewhere.
     if (!navigation.isFocused()) return;
