@@ -2,7 +2,6 @@ import { createHash, X509Certificate } from "node:crypto";
 import { existsSync } from "node:fs";
 import { mkdir, readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
-import { generate } from "selfsigned";
 
 export interface Certificate {
   /** The private key followed by the certificate. */
@@ -17,6 +16,8 @@ function parseCertificate(pem: string): Certificate {
 
 /** Like DSM's factory certificate, it is self-signed and does not name the NAS's address. */
 export async function generateCertificate(): Promise<Certificate> {
+  // It has about 200 modules, which a start with a cached certificate does not need.
+  const { generate } = await import("selfsigned");
   const generated = await generate([{ name: "commonName", value: "diskstation.invalid" }], {
     keyType: "ec",
     algorithm: "sha256",

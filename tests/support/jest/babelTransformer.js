@@ -6,6 +6,8 @@ const babelJest = require("babel-jest");
 const TOOL_VERSIONS = ["@babel/core", "babel-preset-expo", "react-native-worklets"].map(
   (name) => require(`${name}/package.json`).version,
 );
+/** It triples the code that each test file loads, and only a debugger reads it. */
+const INLINE_SOURCE_MAP = /^\/\/# sourceMappingURL=data:.*/m;
 
 function getCacheKey(caller, source, filePath, { config, instrument }) {
   // Outside a release build, the platform changes Babel's output only through this variable.
@@ -33,10 +35,10 @@ exports.createTransformer = function createTransformer({ caller }) {
       if (!existsSync(cachePath)) {
         const temporaryPath = `${cachePath}.${process.pid}`;
         mkdirSync(path.dirname(cachePath), { recursive: true });
-        writeFileSync(
-          temporaryPath,
-          JSON.stringify(babelTransformer.process(source, filePath, options)),
-        );
+        const { code, map } = babelTransformer.process(source, filePath, options);
+        const isDependency = filePath.includes("node_modules");
+        const output = { code: isDependency ? code.replace(INLINE_SOURCE_MAP, "") : code, map };
+        writeFileSync(temporaryPath, JSON.stringify(output));
         renameSync(temporaryPath, cachePath);
       }
       return JSON.parse(readFileSync(cachePath, "utf8"));

@@ -1,4 +1,4 @@
-const path = require("node:path");
+const { COMMON_SETTINGS, SWC_TRANSFORMER } = require("./commonSettings");
 
 /** Dependencies that ship as ES modules only, which Jest cannot load untransformed. */
 const ES_MODULE_PACKAGES = [
@@ -14,14 +14,12 @@ const ES_MODULE_PACKAGES = [
   "uint8array-extras",
 ];
 
-exports.SWC_TRANSFORMER = ["@swc/jest", { jsc: { target: "es2022" } }];
-
 /** Jest settings for `*.test.ts` files, which run on plain Node without React Native. */
 exports.nodeProject = {
-  rootDir: path.resolve(__dirname, "../../.."),
+  ...COMMON_SETTINGS,
   testEnvironment: "node",
   // It has no `require` export condition.
   moduleNameMapper: { "^file-type$": require.resolve("file-type") },
-  transform: { "\\.(ts|m?js)$": exports.SWC_TRANSFORMER },
+  transform: { "\\.(ts|m?js)$": SWC_TRANSFORMER },
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join("|")})/)`],
 };

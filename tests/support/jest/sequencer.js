@@ -1,14 +1,17 @@
 const { default: DefaultSequencer } = require("@jest/test-sequencer");
+const { partition } = require("es-toolkit");
+
+const WHOLE_APP_TEST = /\/tests\/\w+\/[^/]+\.tsx$/;
 
 /**
- * Starts one screen test, then the Node tests, then the other screen tests. On a first run, one
- * worker fills the Babel cache while the others have work that does not need it.
+ * Starts one test that loads the whole app, then the tests that do not, then the rest. On a first
+ * run, one worker fills the Babel cache while the others have work that does not need it.
  */
 module.exports = class CacheWarmingSequencer extends DefaultSequencer {
   sort(tests) {
-    const sortedTests = super.sort(tests);
-    const screenTests = sortedTests.filter(({ path }) => path.endsWith(".tsx"));
-    const nodeTests = sortedTests.filter(({ path }) => !path.endsWith(".tsx"));
-    return [...screenTests.slice(0, 1), ...nodeTests, ...screenTests.slice(1)];
+    const [appTests, otherTests] = partition(super.sort(tests), ({ path }) =>
+      WHOLE_APP_TEST.test(path),
+    );
+    return [...appTests.slice(0, 1), ...otherTests, ...appTests.slice(1)];
   }
 };

@@ -5,10 +5,11 @@ import { Platform } from "react-native";
 // Babel would inline it, but expo-router is not transformed.
 Object.assign(process.env, { EXPO_OS: Platform.OS });
 
-// Otherwise each console.error prints about 80 React frames.
-beforeEach(() => {
-  Error.stackTraceLimit = 10;
-});
+// React captures a stack for each element, and jest-expo reads one for each native module.
+Error.stackTraceLimit = 10;
+
+// The preset's mock records each call, and React makes several for each component that it renders.
+performance.now = Date.now;
 
 const EXPECTED_WARNINGS = [
   // Responses arrive from real sockets, so state also changes between a test's awaited steps.
