@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { invalidateFileQueries } from "../api/fileQueries.ts";
 import { useNasSession } from "../hooks/useNasSession.ts";
 import { useSingleMutation } from "../hooks/useSingleMutation.ts";
-import { getErrorMessage } from "../lib/errorMessage.ts";
+import { getWriteErrorMessage } from "../lib/errorMessage.ts";
 import { fileNameFormSchema } from "../lib/fileNameForm.ts";
 import { ActionButton } from "./ui/ActionButton.tsx";
 import { FormField } from "./ui/FormField.tsx";
@@ -41,7 +41,7 @@ export function FileNameSheet({
   const { mutate, isPending } = useSingleMutation({
     mutationFn: saveName,
     onSuccess: onClose,
-    onError: (error) => setError("name", { message: getErrorMessage(error) }),
+    onError: (error) => setError("name", { message: getWriteErrorMessage(error) }),
     // A request that timed out may have been executed.
     onSettled: () => void invalidateFileQueries(session),
     meta: { showsOwnError: true },

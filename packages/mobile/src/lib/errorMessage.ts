@@ -1,4 +1,4 @@
-import { DsmError } from "@homebay/dsm";
+import { DsmError, isReplyLost } from "@homebay/dsm";
 import { ConnectionError } from "@homebay/shared";
 import { i18n } from "../locales/i18n.ts";
 
@@ -19,4 +19,9 @@ export function getErrorMessage(error: unknown): string {
   if (error instanceof ConnectionError) return i18n.t(`errors.connection.${error.code}`);
   if (error instanceof UserFacingError) return error.message;
   return i18n.t("errors.unexpected");
+}
+
+/** For a write that fails when it is repeated: after a lost reply, it advises no retry. */
+export function getWriteErrorMessage(error: unknown): string {
+  return isReplyLost(error) ? i18n.t("errors.replyLost") : getErrorMessage(error);
 }

@@ -55,6 +55,7 @@ export const errors = {
   connection,
   dsm,
   withErrorNumber: "{{message}}（错误代码 {{errorNumber}}）",
+  replyLost: "没有收到 NAS 的回复，更改可能已经生效，请先查看列表",
   storageWriteFailed: "无法保存到手机，请检查剩余存储空间",
   unexpected: "出现意外错误，请重试",
 } as const;
