@@ -11,7 +11,10 @@ export { FakeCompanionError };
 const HOST = "127.0.0.1";
 const ID_PATTERN = /[\da-f-]{36}/;
 
-/** Returns the response body, or throws a `FakeCompanionError`. Null drops the connection. */
+/**
+ * Returns the JSON body or a raw `Response`, or throws a `FakeCompanionError`. Null drops the
+ * connection.
+ */
 type Override = (runRealHandler: () => object) => object | null | Promise<object | null>;
 
 async function readRequest(message: IncomingMessage): Promise<FakeRequest> {
@@ -69,6 +72,10 @@ class FakeCompanion {
     const { status, body } = await this.createResponse(request);
     if (body === null) {
       response.destroy();
+      return;
+    }
+    if (body instanceof Response) {
+      response.writeHead(body.status).end(await body.text());
       return;
     }
     const json = JSON.stringify(body);

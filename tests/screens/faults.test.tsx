@@ -1,3 +1,4 @@
+// Shows that each screen renders a failure. `tests/faults` has every fault for every operation.
 import { ADMIN_ACCOUNT } from "@homebay/dev/simulator/accounts.ts";
 import { queryClient } from "@homebay/mobile/src/api/queryClient.ts";
 import * as diskHooks from "@homebay/mobile/src/features/manage/disks/useDisks.ts";
@@ -7,22 +8,15 @@ import { launchApp, SERVER_LABEL } from "../support/app.tsx";
 import { installAppClock } from "../support/appClock.ts";
 import { registerCleanup } from "../support/cleanup.ts";
 import { submitLinks } from "../support/downloads.ts";
-import { FAULTS } from "../support/faults.ts";
+import { FAULT_MESSAGES, injectFault } from "../support/faults.ts";
 import { answerQuestion, launchInPhotoShare, longPressEntry } from "../support/fileBrowsing.ts";
 import { fillField, pressButton, pressTab, submitSignInForm } from "../support/interactions.ts";
-import { listNasDirectory } from "../support/nasFiles.ts";
+import { listNasDirectory, writeNasFiles } from "../support/nasFiles.ts";
+import { launchWithVideos, openVideo, waitForPlayer } from "../support/player.ts";
 import { findRequests } from "../support/simulator.ts";
 import { uploadThroughSheet } from "../transfers/screenActions.ts";
 
-const MESSAGES = {
-  "a dropped connection": /连接中断，请重试/,
-  "a disk spin-up": /硬盘可能正在从休眠中唤醒/,
-  "an expired session": /登录已过期，请重新登录/,
-  "a refusal": /NAS 未授予此操作的权限/,
-  "an HTML error page": /NAS 返回了无法识别的内容/,
-  "truncated JSON": /NAS 返回了无法识别的内容/,
-  "a certificate change": /证书已更改，请核对后重新信任/,
-};
+const FILES = { "/photo/a.txt": "a", "/photo/target/": "" };
 
 function openScreen(path) {
   return act(async () => router.push(path));
@@ -86,7 +80,7 @@ async function rebootNas() {
   await pressButton("立即重新启动");
 }
 
-/** The API, its method, and the steps that call it from the share `photo` in Files. */
+/** The API, its method, and the steps that call it: from Files for File Station, else from More. */
 const OPERATIONS = {
   "the system status": ["SYNO.DSM.Info", "getinfo", () => pressTab("概览")],
   "a directory listing": ["SYNO.FileStation.List", "list", () => pressButton("target")],
@@ -106,18 +100,29 @@ const OPERATIONS = {
   "a reboot": ["SYNO.Core.System", "reboot", rebootNas],
 };
 
+async function launchInFiles() {
+  const app = await launchInPhotoShare(FILES);
+  await screen.findByText("a.txt");
+  return app;
+}
+
+function launchInMore() {
+  return launchApp({
+    location: "/more",
+    simulatorOptions: { downloadStation: { tasks: [{ title: "a.iso" }] } },
+    prepare: (simulator) => writeNasFiles(simulator, FILES),
+  });
+}
+
 async function runOperation(operation, fault) {
   const [api, method, runSteps] = OPERATIONS[operation];
   installAppClock();
-  const app = await launchInPhotoShare(
-    { "/photo/a.txt": "a", "/photo/target/": "" },
-    { simulatorOptions: { downloadStation: { tasks: [{ title: "a.iso" }] } } },
-  );
-  await screen.findByText("a.txt");
+  const app = await (api.startsWith("SYNO.FileStation") ? launchInFiles() : launchInMore());
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   app.simulator.requests.length = 0;
 
-  await FAULTS[fault](app.simulator, { api, method }, () => runSteps(app));
+  await injectFault(app.simulator, { api, method }, fault);
+  await runSteps(app);
 
   return { ...app, countRequests: () => findRequests(app.simulator, api, method).length };
 }
@@ -135,11 +140,11 @@ test.each([
 ])("reading $operation names $fault", async ({ operation, fault }) => {
   await runOperation(operation, fault);
 
-  expect(await screen.findByText(MESSAGES[fault])).toBeOnTheScreen();
+  expect(await screen.findByText(FAULT_MESSAGES[fault])).toBeOnTheScreen();
 });
 
 test.each([
-  { operation: "a new directory", fault: "an HTML error page" },
+  { operation: "a new directory", fault: "an HTML error page", message: /更改可能已经生效/ },
   { operation: "a move", fault: "a dropped connection", message: /无法确认结果/ },
   { operation: "a deletion", fault: "an expired session" },
   { operation: "an upload", fault: "a refusal" },
@@ -149,7 +154,7 @@ test.each([
   { operation: "a new directory", fault: "a certificate change", requestCount: 0 },
 ])(
   "$operation that meets $fault is reported and not repeated",
-  async ({ operation, fault, message = MESSAGES[fault], requestCount = 1 }) => {
+  async ({ operation, fault, message = FAULT_MESSAGES[fault], requestCount = 1 }) => {
     const { simulator, countRequests } = await runOperation(operation, fault);
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
@@ -158,13 +163,23 @@ test.each([
   },
 );
 
+test("a video starts after a disk spin-up", async () => {
+  installAppClock();
+  const app = await launchWithVideos([{ nasPath: "/video/a.mp4" }], { location: "/more" });
+  await injectFault(app.simulator, { method: "download" }, "a disk spin-up");
+
+  await openVideo(app, "/video/a.mp4");
+
+  await waitForPlayer({ playing: true, content: "/video/a.mp4" });
+});
+
 test("a login that meets a dropped connection is reported and not repeated", async () => {
   const { simulator } = await launchApp({ account: null });
   simulator.overrideResponse({ method: "login" }, () => ({ dropConnection: true }));
 
   await submitSignInForm(ADMIN_ACCOUNT);
 
-  expect(await screen.findByText(MESSAGES["a dropped connection"])).toBeOnTheScreen();
+  expect(await screen.findByText(FAULT_MESSAGES["a dropped connection"])).toBeOnTheScreen();
   expect(findRequests(simulator, "SYNO.API.Auth", "login")).toHaveLength(1);
 });
 

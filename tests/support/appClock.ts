@@ -1,5 +1,5 @@
 import { setTimeout as delay } from "node:timers/promises";
-import { act } from "@testing-library/react-native";
+import { act } from "react";
 import { registerCleanup } from "./cleanup.ts";
 
 /** Real time for the requests that a timer started to cross loopback. */

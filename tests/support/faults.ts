@@ -1,16 +1,23 @@
 import { ClientRequest } from "node:http";
 import { createErrorPage } from "@homebay/dev/simulator/http/response.ts";
 import { createFailure } from "@homebay/dev/simulator/index.ts";
-import { waitFor } from "@testing-library/react-native";
-import { delay } from "es-toolkit";
-import { advanceAppClock } from "./appClock.ts";
 import { registerCleanup } from "./cleanup.ts";
-import { findRequests } from "./simulator.ts";
 
-const SPIN_UP_DURATION_MS = 25_000;
+export const SPIN_UP_DURATION_MS = 25_000;
+
+/** What the app says after each fault, unless an operation has something more exact to say. */
+export const FAULT_MESSAGES = {
+  "a dropped connection": /连接中断，请重试/,
+  "a disk spin-up": /硬盘可能正在从休眠中唤醒，请重试/,
+  "an expired session": /登录已过期，请重新登录/,
+  "a refusal": /NAS 未授予此操作的权限/,
+  "an HTML error page": /NAS 返回了无法识别的内容，请稍后重试/,
+  "truncated JSON": /NAS 返回了无法识别的内容，请稍后重试/,
+  "a certificate change": /证书已更改，请核对后重新信任/,
+};
 
 /** Node times requests out with socket timers, which the app clock does not move. */
-function bindRequestTimeoutsToAppClock() {
+export function bindRequestTimeoutsToAppClock() {
   const spy = jest.spyOn(ClientRequest.prototype, "setTimeout");
   spy.mockImplementation(function (timeoutMs, onTimeout) {
     if (onTimeout) setTimeout(onTimeout, timeoutMs);
@@ -19,35 +26,41 @@ function bindRequestTimeoutsToAppClock() {
   registerCleanup(() => spy.mockRestore());
 }
 
-async function runDuringSpinUp(simulator, call, runAction) {
+function injectSpinUp(simulator, call) {
   bindRequestTimeoutsToAppClock();
-  simulator.overrideResponse(call, (_, runRealHandler) =>
-    delay(SPIN_UP_DURATION_MS).then(runRealHandler),
-  );
-  await runAction();
-  await waitFor(() => expect(findRequests(simulator, call.api, call.method)).not.toEqual([]));
-  await advanceAppClock(SPIN_UP_DURATION_MS);
+  simulator.overrideResponse(call, (_, runRealHandler) => {
+    jest.advanceTimersByTime(SPIN_UP_DURATION_MS);
+    return runRealHandler();
+  });
 }
 
-async function runAfterCertificateChange(simulator, _call, runAction) {
-  await simulator.replaceCertificate();
-  await runAction();
+function injectSessionExpiry(simulator, call) {
+  simulator.overrideResponse(call, (_, runRealHandler) => {
+    simulator.expireSessions();
+    simulator.expirePhotoStationSessions();
+    return runRealHandler();
+  });
 }
 
-function createResponseFault(response) {
-  return (simulator, call, runAction) => {
-    simulator.overrideResponse(call, () => response);
-    return runAction();
-  };
+function createResponseInjector(response) {
+  return (simulator, call) => simulator.overrideResponse(call, () => response);
 }
 
-/** Each function runs `runAction` so that the DSM call `call` meets the fault. */
-export const FAULTS = {
-  "a dropped connection": createResponseFault({ dropConnection: true }),
-  "a disk spin-up": runDuringSpinUp,
-  "an expired session": createResponseFault(createFailure(106)),
-  "a refusal": createResponseFault(createFailure(105)),
-  "an HTML error page": createResponseFault(createErrorPage(502)),
-  "truncated JSON": createResponseFault({ status: 200, body: '{"data":{"tot' }),
-  "a certificate change": runAfterCertificateChange,
+const FAULT_INJECTORS = {
+  "a dropped connection": createResponseInjector({ dropConnection: true }),
+  "a disk spin-up": injectSpinUp,
+  "an expired session": injectSessionExpiry,
+  "a refusal": createResponseInjector(createFailure(105)),
+  "an HTML error page": createResponseInjector(createErrorPage(502)),
+  "truncated JSON": createResponseInjector({
+    status: 200,
+    headers: { "Content-Type": "application/json" },
+    body: '{"data":{"tot',
+  }),
+  "a certificate change": (simulator) => simulator.replaceCertificate(),
 };
+
+/** From now on, the DSM call `{ api, method }` meets `fault`. A spin-up needs the app clock. */
+export async function injectFault(simulator, call, fault: keyof typeof FAULT_MESSAGES) {
+  await FAULT_INJECTORS[fault](simulator, call);
+}

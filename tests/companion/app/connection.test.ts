@@ -1,4 +1,4 @@
-import "./mockNativeModules.ts";
+import "../../support/mocks/nativeModules.ts";
 import { startFakeCompanion } from "@homebay/dev/fake-companion/index.ts";
 import { generateCertificate } from "@homebay/dev/simulator/http/certificate.ts";
 import { getCompanionHealth } from "@homebay/mobile/src/api/companion/health.ts";

@@ -1,4 +1,4 @@
-import "./mockNativeModules.ts";
+import "../../support/mocks/nativeModules.ts";
 import { createFailure } from "@homebay/dev/simulator/index.ts";
 import { queryClient } from "@homebay/mobile/src/api/queryClient.ts";
 import { findDownloadWarnings } from "@homebay/mobile/src/features/plans/downloadWarnings.ts";

@@ -1,4 +1,4 @@
-import "./mockNativeModules.ts";
+import "../../support/mocks/nativeModules.ts";
 import {
   getConversationRecord,
   isUnfinishedTurn,
