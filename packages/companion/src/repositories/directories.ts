@@ -1,5 +1,6 @@
 import { type RawBuilder, sql, type SqlBool } from "kysely";
 import { getDescendantRange } from "../file-index/paths.ts";
+import { queryJson } from "./database.ts";
 import type { IndexDatabase, IndexTables } from "./indexDatabase.ts";
 
 export interface DirectorySize {
@@ -19,16 +20,16 @@ export function isWithinRoots(rootPaths: readonly string[]): RawBuilder<SqlBool>
 }
 
 /** Leaves out directories without any bytes of their own. */
-export function listDirectorySizes(
+export async function listDirectorySizes(
   index: IndexDatabase,
   rootPaths: readonly string[],
 ): Promise<DirectorySize[]> {
-  return index
-    .selectFrom("directories")
-    .select(["id", "path", "totalBytes"])
-    .where(isWithinRoots(rootPaths))
-    .where("totalBytes", ">", 0)
-    .execute();
+  const rows = await queryJson<[number, string, number][]>(
+    index,
+    sql`SELECT json_group_array(json_array(id, path, totalBytes)) FROM directories
+        WHERE ${isWithinRoots(rootPaths)} AND totalBytes > 0`,
+  );
+  return rows.map(([id, path, totalBytes]) => ({ id, path, totalBytes }));
 }
 
 export async function listSubdirectoryPaths(index: IndexDatabase, path: string): Promise<string[]> {

@@ -26,17 +26,17 @@ function selectFiles(
 }
 
 /** Keeps the order of `ids`, and omits files that have left the index. */
-export function getFilesByIds(index: IndexDatabase, ids: number[]): Promise<IndexedFile[]> {
-  return queryJson(
+export async function getFilesByIds(index: IndexDatabase, ids: number[]): Promise<IndexedFile[]> {
+  const rows = await queryJson<[number, string, string, FileType, number, number][]>(
     index,
-    sql`SELECT json_group_array(json_object(
-          'id', files.id, 'path', ${FILE_PATH}, 'name', name,
-          'type', files.type, 'size', size, 'mtime', mtime
-        ))
+    sql`SELECT json_group_array(json_array(files.id, directories.path, name, files.type, size, mtime))
         FROM json_each(${JSON.stringify(ids)})
         CROSS JOIN files ON files.id = value
         CROSS JOIN directories ON directories.id = directoryId`,
   );
+  return rows.map(([id, directoryPath, name, type, size, mtime]) => {
+    return { id, path: `${directoryPath}/${name}`, name, type, size, mtime };
+  });
 }
 
 /** Keeps the order of `paths`, and omits files that have left the index. */
