@@ -1,8 +1,10 @@
 /** The child process of `startDevelopmentCompanion`. It sends its URL to the parent. */
-import { runCompanionProcess } from "@homebay/companion";
+import { runCompanionProcess, startCompanion } from "@homebay/companion";
 import { developmentRuntime } from "./runtime.ts";
 
 // The parent can end without closing this process.
 process.on("disconnect", () => process.kill(process.pid, "SIGTERM"));
 
-void runCompanionProcess(developmentRuntime).then(({ url }) => process.send?.(url));
+void runCompanionProcess((config) => startCompanion(config, developmentRuntime)).then(({ url }) =>
+  process.send?.(url),
+);

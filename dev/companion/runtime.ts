@@ -1,6 +1,5 @@
 import { fstatSync, readFileSync } from "node:fs";
 import path from "node:path";
-import { Worker } from "node:worker_threads";
 import { type Runtime, UnreadableFileError } from "@homebay/companion";
 import { listSamplePictures } from "../fake-model/samplePictures.ts";
 
@@ -33,8 +32,7 @@ function readPoster(fileDescriptor: number): Buffer {
 
 /** Runs the companion from its sources, without ffmpeg or pdftotext. */
 export const developmentRuntime: Runtime = {
-  createIndexWorker: (options) =>
-    new Worker(path.join(__dirname, "indexWorker.js"), { ...options, execArgv: [] }),
+  workerDirectory: __dirname,
   mediaTools: {
     encodeImage: (image) => Promise.resolve(Buffer.from(image)).then(removeJpegMetadata),
     extractFrame: (fileDescriptor) => Promise.resolve(fileDescriptor).then(readPoster),

@@ -3,7 +3,7 @@ import type { FastifyLoggerOptions } from "fastify";
 import { Assistant } from "./assistant/assistant.ts";
 import type { Config } from "./config.ts";
 import { FileHasher } from "./file-index/fileHasher.ts";
-import { Indexer, type IndexWorkerFactory } from "./file-index/indexer.ts";
+import { Indexer } from "./file-index/indexer.ts";
 import { Mounts } from "./file-index/mounts.ts";
 import type { MediaTools } from "./media/mediaTools.ts";
 import { NasConnector } from "./nas/connector.ts";
@@ -23,7 +23,8 @@ const OWNER_ONLY_MODE = 0o700;
 /** What an entry point provides. */
 export interface Runtime {
   mediaTools: MediaTools;
-  createIndexWorker: IndexWorkerFactory;
+  /** Holds the workers' entry points, whose location depends on how the code was built. */
+  workerDirectory: string;
   /** Defaults to the standard output. */
   logStream?: FastifyLoggerOptions["stream"];
 }
@@ -37,7 +38,7 @@ export interface Companion {
 
 async function createAppContext(
   config: Config,
-  { mediaTools, createIndexWorker }: Runtime,
+  { mediaTools, workerDirectory }: Runtime,
   logger: AppContext["logger"],
 ): Promise<AppContext> {
   const { mountRoot, dataDirectory } = config;
@@ -46,7 +47,7 @@ async function createAppContext(
   const state = await openStateDatabase(dataDirectory);
   const index = await openIndexDatabase(dataDirectory);
   const mounts = new Mounts(mountOptions);
-  const indexer = new Indexer({ index, mountOptions, createIndexWorker, logger });
+  const indexer = new Indexer({ index, mountOptions, workerDirectory, logger });
   const hasher = new FileHasher(index, mounts);
   const diskWork = new DiskWorkRunner();
   return { config, logger, state, index, indexer, mounts, hasher, diskWork, mediaTools };

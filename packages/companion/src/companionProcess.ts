@@ -1,5 +1,5 @@
 import { once } from "es-toolkit";
-import { type Companion, type Runtime, startCompanion } from "./companion.ts";
+import type { Companion } from "./companion.ts";
 import { type Config, ConfigError, loadConfig } from "./config.ts";
 
 /** The databases name every account's files, so only their owner may read them. */
@@ -16,9 +16,11 @@ function loadConfigOrExit(): Config {
 }
 
 /** Runs the companion as this process: configured by its environment and stopped by signals. */
-export async function runCompanionProcess(runtime: Runtime): Promise<Companion> {
+export async function runCompanionProcess<Instance extends Pick<Companion, "close">>(
+  startCompanion: (config: Config) => Promise<Instance>,
+): Promise<Instance> {
   process.umask(OWNER_ONLY_UMASK);
-  const companion = await startCompanion(loadConfigOrExit(), runtime);
+  const companion = await startCompanion(loadConfigOrExit());
   const shutDown = once(() => void companion.close().then(() => process.exit(0)));
   process.on("SIGTERM", shutDown).on("SIGINT", shutDown);
   return companion;

@@ -1,9 +1,15 @@
-/** Entry point of the bundle, which has `indexWorker.js` beside it. */
-import { Worker } from "node:worker_threads";
+/** Entry point of the bundle. The server runs in a worker, because only a worker takes heap limits. */
+import { once } from "node:events";
 import { runCompanionProcess } from "./companionProcess.ts";
-import { systemMediaTools } from "./media/mediaTools.ts";
+import { startWorker } from "./startWorker.ts";
 
-await runCompanionProcess({
-  mediaTools: systemMediaTools,
-  createIndexWorker: (options) => new Worker(new URL("indexWorker.js", import.meta.url), options),
+await runCompanionProcess((config) => {
+  // An uncaught error in the worker ends the process, because nothing here listens for it.
+  const worker = startWorker(import.meta.dirname, "serverWorker", config);
+
+  async function closeWorker(): Promise<void> {
+    worker.postMessage("close");
+    await once(worker, "message");
+  }
+  return Promise.resolve({ close: closeWorker });
 });

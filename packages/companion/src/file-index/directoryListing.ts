@@ -7,6 +7,8 @@ import { isReservedName } from "./paths.ts";
 const MTIME_RESOLUTION_MS = 2000;
 /** Node substitutes it for bytes that are not UTF-8, and the resulting name opens nothing. */
 const REPLACEMENT_CHARACTER = "\uFFFD";
+/** Disks are read outside of transactions, so the write lock is held for one batch at most. */
+const BATCH_ENTRY_COUNT = 10_000;
 
 export interface IndexedDirectory {
   id: number;
@@ -28,6 +30,18 @@ export interface DirectoryListing extends IndexedDirectory {
   skippedNameCount: number;
 }
 
+export interface BatchRequest {
+  directories: IndexedDirectory[];
+  isFullScan: boolean;
+}
+
+export interface ListingBatch {
+  listings: DirectoryListing[];
+  /** How many of the requested directories were visited, with or without a listing. */
+  directoryCount: number;
+  isFull: boolean;
+}
+
 function addEntry(mounts: Mounts, listing: DirectoryListing, name: string): void {
   if (isReservedName(name)) return;
   if (name.includes(REPLACEMENT_CHARACTER)) {
@@ -44,7 +58,7 @@ function addEntry(mounts: Mounts, listing: DirectoryListing, name: string): void
 }
 
 /** Returns null for a directory that cannot be read or, unless `isFullScan`, has not changed. */
-export function readDirectoryListing(
+function readDirectoryListing(
   mounts: Mounts,
   directory: IndexedDirectory,
   isFullScan: boolean,
@@ -68,4 +82,24 @@ export function readDirectoryListing(
     if (isSystemError(error)) return null;
     throw error;
   }
+}
+
+/** Visits `directories` in order until the batch is full. */
+export function readListingBatch(
+  mounts: Mounts,
+  { directories, isFullScan }: BatchRequest,
+  isStopRequested: () => boolean,
+): ListingBatch {
+  const batch: ListingBatch = { listings: [], directoryCount: 0, isFull: false };
+  let entryCount = 0;
+  for (const directory of directories) {
+    if (batch.isFull || isStopRequested()) break;
+    batch.directoryCount += 1;
+    const listing = readDirectoryListing(mounts, directory, isFullScan);
+    if (!listing) continue;
+    batch.listings.push(listing);
+    entryCount += 1 + listing.files.length;
+    batch.isFull = entryCount >= BATCH_ENTRY_COUNT;
+  }
+  return batch;
 }

@@ -1,30 +1,27 @@
 import { once } from "node:events";
-import type { Worker, WorkerOptions } from "node:worker_threads";
+import type { Worker } from "node:worker_threads";
 import { isWithinDirectory } from "@homebay/shared";
 import type { FastifyBaseLogger } from "fastify";
 import { listScannedShares } from "../repositories/directories.ts";
 import type { IndexDatabase } from "../repositories/indexDatabase.ts";
+import { startWorker } from "../startWorker.ts";
 import { type MountOptions, Mounts } from "./mounts.ts";
 import type { ScanRequest } from "./scanner.ts";
 
 const RESCAN_AGE_MS = 60_000;
 const FULL_RESCAN_AGE_MS = 24 * 3_600_000;
-/** After a longer scan the worker is ended, because it would keep the large heap that it grew. */
-const LONG_SCAN_MS = 2000;
 
 export interface IndexWorkerData {
   mountOptions: MountOptions;
   /** Shared memory, because a scanning worker reads no messages. Non-zero stops the scan. */
   stopFlag: Int32Array;
+  workerDirectory: string;
 }
-
-/** Starts a worker on `indexWorker.ts`, whose location depends on how the code was built. */
-export type IndexWorkerFactory = (options: WorkerOptions) => Worker;
 
 interface IndexerOptions {
   index: IndexDatabase;
   mountOptions: MountOptions;
-  createIndexWorker: IndexWorkerFactory;
+  workerDirectory: string;
   logger: Pick<FastifyBaseLogger, "error">;
 }
 
@@ -115,15 +112,10 @@ export class Indexer {
 
   private async runScan(request: ScanRequest): Promise<void> {
     if (this.isStopped()) return;
-    const { mountOptions, createIndexWorker } = this.options;
-    const workerData: IndexWorkerData = { mountOptions, stopFlag: this.stopFlag };
-    this.worker ??= createIndexWorker({ workerData });
-    const startTime = performance.now();
+    const { mountOptions, workerDirectory } = this.options;
+    const workerData: IndexWorkerData = { mountOptions, stopFlag: this.stopFlag, workerDirectory };
+    this.worker ??= startWorker(workerDirectory, "indexWorker", workerData);
     this.worker.postMessage(request);
     await once(this.worker, "message");
-    if (performance.now() - startTime < LONG_SCAN_MS) return;
-
-    await this.worker.terminate();
-    this.worker = null;
   }
 }

@@ -38,11 +38,11 @@ function writeFiles(...relativePaths) {
   }
 }
 
-function runScan({ isFullScan = false, isStopRequested = () => false } = {}) {
+async function runScan({ isFullScan = false, isStopRequested = () => false } = {}) {
   const mounts = new Mounts({ mountRoot, dataDirectory });
   const connection = connectToIndex(dataDirectory);
   const scanner = { mounts, writer: new IndexWriter(connection), isStopRequested };
-  scanShares(scanner, { sharePaths: mounts.listSharePaths(), isFullScan });
+  await scanShares(scanner, { sharePaths: mounts.listSharePaths(), isFullScan });
   connection.close();
 }
 
@@ -56,7 +56,7 @@ test("invariant 4: reserved directories, symlinks and the data directory are not
   fs.symlinkSync(getLocalPath("a"), getLocalPath("linked directory"));
   fs.symlinkSync(getLocalPath("a/1.jpg"), getLocalPath("linked.jpg"));
 
-  runScan();
+  await runScan();
 
   expect(await findPaths()).toEqual(["a/1.jpg"]);
 });
@@ -85,7 +85,7 @@ test("a name that did not decode as UTF-8 is skipped and counted", async () => {
   // This is how Node reads a GBK name, which APFS would refuse to create.
   writeFiles("1.jpg", Buffer.from([0xba, 0xa3, 0xb1, 0xdf]).toString());
 
-  runScan();
+  await runScan();
 
   expect(await getIndexTotals(index)).toEqual({ fileCount: 1, skippedNameCount: 1 });
 });
@@ -101,7 +101,7 @@ test.each([
   ['" OR "猫', []],
 ])("searching for %s finds %j", async (term, expected) => {
   writeFiles("宠物/小猫.jpg", "2025 海边/IMG_1.JPG", "身份证(id).pdf", "cafe\u0301.txt");
-  runScan();
+  await runScan();
 
   expect(await findPaths({ anyTerms: [term] })).toEqual(expected);
 });
@@ -111,7 +111,7 @@ test("a search finds the same files as a substring comparison", async () => {
   const createText = (maxLength) => fc.string({ unit: character, minLength: 1, maxLength });
   const names = [...new Set(fc.sample(createText(6), { seed: 1, numRuns: 200 }))];
   writeFiles(...names);
-  runScan();
+  await runScan();
 
   const substringArbitrary = fc
     .tuple(fc.constantFrom(...names), fc.nat(2), fc.nat(6))
@@ -128,13 +128,24 @@ test("a search finds the same files as a substring comparison", async () => {
 
 test("a rescan follows a renamed directory and a removed file", async () => {
   writeFiles("海边/a/1.jpg", "海边.jpg");
-  runScan();
+  await runScan();
   fs.renameSync(getLocalPath("海边"), getLocalPath("山"));
   fs.rmSync(getLocalPath("海边.jpg"));
 
-  runScan();
+  await runScan();
 
   expect(await findPaths({ anyTerms: ["海边", "山"] })).toEqual(["山/a/1.jpg"]);
+});
+
+test("a file that replaces the newest row is found by its own name only", async () => {
+  writeFiles("海边.jpg");
+  await runScan();
+  fs.renameSync(getLocalPath("海边.jpg"), getLocalPath("山.jpg"));
+
+  await runScan();
+
+  expect(await findFileIds(index, { anyTerms: ["海边"] })).toEqual([]);
+  expect(await findPaths({ anyTerms: ["山"] })).toEqual(["山.jpg"]);
 });
 
 test.each([
@@ -143,10 +154,10 @@ test.each([
 ])("with isFullScan %s, a file edited in place has the size %i", async (isFullScan, totalBytes) => {
   writeFiles("a/1.txt");
   fs.utimesSync(getLocalPath("a"), 1, 1);
-  runScan();
+  await runScan();
   fs.writeFileSync(getLocalPath("a/1.txt"), "12345");
 
-  runScan({ isFullScan });
+  await runScan({ isFullScan });
 
   expect(await listDirectorySizes(index, [SHARE_PATH])).toMatchObject([{ totalBytes }]);
 });
@@ -154,16 +165,16 @@ test.each([
 test("the next scan completes a stopped one", async () => {
   writeFiles("a/b/1.jpg", "c/2.jpg");
   let directoryCount = 0;
-  runScan({ isStopRequested: () => (directoryCount += 1) > 2 });
+  await runScan({ isStopRequested: () => (directoryCount += 1) > 2 });
 
-  runScan();
+  await runScan();
 
   expect(await findPaths()).toEqual(["a/b/1.jpg", "c/2.jpg"]);
 });
 
 test("a root does not cover a sibling whose name it starts", async () => {
   writeFiles("a/1.jpg", "a b/2.jpg", "a0/3.jpg", "ab/4.jpg");
-  runScan();
+  await runScan();
 
   expect(await findPaths({ rootPaths: [`${SHARE_PATH}/a`] })).toEqual(["a/1.jpg"]);
 });

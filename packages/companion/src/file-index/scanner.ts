@@ -1,9 +1,8 @@
 import type { IndexWriter } from "../repositories/indexWriter.ts";
-import { type DirectoryListing, readDirectoryListing } from "./directoryListing.ts";
+import { type BatchRequest, type ListingBatch, readListingBatch } from "./directoryListing.ts";
 import type { Mounts } from "./mounts.ts";
 
-/** Disks are read outside of transactions, so the write lock is held for one batch at most. */
-const BATCH_ENTRY_COUNT = 10_000;
+const DIRECTORIES_PER_BATCH = 1000;
 
 export interface ScanRequest {
   sharePaths: string[];
@@ -15,34 +14,38 @@ export interface Scanner {
   mounts: Mounts;
   writer: IndexWriter;
   isStopRequested: () => boolean;
+  /** Runs `readListingBatch` in another thread. */
+  readBatchInWorker: (request: BatchRequest) => Promise<ListingBatch>;
 }
 
-function scanShare(scanner: Scanner, sharePath: string, isFullScan: boolean): void {
-  const { mounts, writer, isStopRequested } = scanner;
+async function scanShare(scanner: Scanner, sharePath: string, isFullScan: boolean): Promise<void> {
+  const { mounts, writer, isStopRequested, readBatchInWorker } = scanner;
   writer.addShare(sharePath);
-  // Parents are popped first, so that their listings remove deleted children.
-  const stack = writer.listDirectoryTree(sharePath).reverse();
-  let batch: DirectoryListing[] = [];
-  let entryCount = 0;
+  // Parents come first, so that their listings remove deleted children.
+  const queue = writer.listDirectoryTree(sharePath);
+  const createRequest = (): BatchRequest => ({
+    directories: queue.slice(0, DIRECTORIES_PER_BATCH),
+    isFullScan,
+  });
+  let nextBatch: Promise<ListingBatch> | null = null;
 
-  for (let directory = stack.pop(); directory; directory = stack.pop()) {
+  while (queue.length > 0) {
+    const batch: ListingBatch =
+      (await nextBatch) ?? readListingBatch(mounts, createRequest(), isStopRequested);
     if (isStopRequested()) return;
-    const listing = readDirectoryListing(mounts, directory, isFullScan);
-    if (listing) {
-      batch.push(listing);
-      entryCount += 1 + listing.files.length;
-    }
-    if (entryCount >= BATCH_ENTRY_COUNT || stack.length === 0) {
-      for (const newDirectory of writer.saveListings(batch)) stack.push(newDirectory);
-      batch = [];
-      entryCount = 0;
-    }
+    queue.splice(0, batch.directoryCount);
+    // Only a full batch takes long enough to save that a second thread pays off.
+    nextBatch = batch.isFull && queue.length > 0 ? readBatchInWorker(createRequest()) : null;
+    for (const newDirectory of writer.saveListings(batch.listings)) queue.push(newDirectory);
   }
   writer.markShareScanned(sharePath, isFullScan);
 }
 
 /** A stopped scan loses nothing: the next one reads the directories that it did not reach. */
-export function scanShares(scanner: Scanner, { sharePaths, isFullScan }: ScanRequest): void {
+export async function scanShares(
+  scanner: Scanner,
+  { sharePaths, isFullScan }: ScanRequest,
+): Promise<void> {
   scanner.writer.removeSharesExcept(sharePaths);
-  for (const sharePath of sharePaths) scanShare(scanner, sharePath, isFullScan);
+  for (const sharePath of sharePaths) await scanShare(scanner, sharePath, isFullScan);
 }

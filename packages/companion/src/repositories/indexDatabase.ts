@@ -79,7 +79,7 @@ const MIGRATIONS: Migrations = {
     "CREATE INDEX fileAttributesByName ON fileAttributes (name)",
     `CREATE VIRTUAL TABLE fileSearch USING ${FTS_DEFINITION}`,
     // Merging fewer, larger batches of segments shortens the first scan.
-    "INSERT INTO fileSearch (fileSearch, rank) VALUES ('automerge', 16)",
+    "INSERT INTO fileSearch (fileSearch, rank) VALUES ('automerge', 64), ('crisismerge', 64)",
     `CREATE VIRTUAL TABLE directorySearch USING ${FTS_DEFINITION}`,
   ],
 };
