@@ -70,7 +70,7 @@ export function ServerSwitcher({ server }: { server: StoredServer }): ReactNode 
     <>
       <TouchTarget
         aria-label={t("servers.switchFrom", { label: server.label })}
-        className="min-h-11 shrink flex-row items-center"
+        className="-mr-1 min-h-11 shrink flex-row items-center"
         onPress={() => setIsOpen(true)}
       >
         <StatusIndicator tone={isOnline ? "success" : "off"} />

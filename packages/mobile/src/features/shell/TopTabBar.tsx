@@ -108,7 +108,7 @@ export function TopTabBar({ activeName, onSelect }: TopTabBarProps): ReactNode {
 
   return (
     <View className="bg-canvas" style={{ paddingTop: insets.top }}>
-      <View className="h-13 flex-row items-center justify-between border-b border-divider pr-2 pl-4">
+      <View className="h-13 flex-row items-center justify-between border-b border-divider pr-1 pl-4">
         <ServerSwitcher server={server} />
         <View role="tablist" className="flex-row">
           {TAB_NAMES.map((name) => (
