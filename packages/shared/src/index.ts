@@ -1,3 +1,4 @@
+export * from "./byteSize.ts";
 export * from "./connectionError.ts";
 export * from "./downloadLink.ts";
 export * from "./downloadTask.ts";

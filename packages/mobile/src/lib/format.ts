@@ -1,22 +1,10 @@
-import type { IsoDateTime } from "@homebay/shared";
+import { formatBytes, type IsoDateTime } from "@homebay/shared";
 import dayjs from "dayjs";
 import { i18n } from "../locales/i18n.ts";
 
-const BYTE_UNITS = ["B", "KB", "MB", "GB", "TB"];
 const SECONDS_PER_MINUTE = 60;
 const SECONDS_PER_HOUR = 3_600;
 const SECONDS_PER_DAY = 86_400;
-
-/** Uses steps of 1024, as DSM does, and never more than three digits before the unit. */
-export function formatBytes(bytes: number): string {
-  let amount = bytes;
-  for (const unit of BYTE_UNITS) {
-    const fractionDigits = unit !== "B" && amount < 99.95 ? 1 : 0;
-    if (amount < 999.5) return `${amount.toFixed(fractionDigits)} ${unit}`;
-    amount /= 1024;
-  }
-  return `${amount.toFixed(1)} PB`;
-}
 
 export function formatSpeed(bytesPerSecond: number): string {
   return `${formatBytes(bytesPerSecond)}/s`;

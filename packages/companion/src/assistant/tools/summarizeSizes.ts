@@ -1,9 +1,10 @@
+import { formatBytes } from "@homebay/shared";
 import { sumBy } from "es-toolkit";
 import { z } from "zod";
 import { summarizeSizes } from "../../services/sizes.ts";
 import { defineTool } from "./tool.ts";
 import { disclosePath, resolveDirectory } from "./toolPaths.ts";
-import { formatSize, saveResult } from "./toolResults.ts";
+import { saveResult } from "./toolResults.ts";
 
 const MAX_GROUP_COUNT = 20;
 
@@ -37,11 +38,11 @@ export const summarizeSizesTool = defineTool({
     }
     return {
       result_id: resultId,
-      total_size: formatSize(totalBytes),
+      total_size: formatBytes(totalBytes),
       group_count: groups.length,
       groups: groups.slice(0, MAX_GROUP_COUNT).map(({ name, path, bytes }) => ({
         name: path ? disclosePath(context, path) : name,
-        size: formatSize(bytes),
+        size: formatBytes(bytes),
       })),
     };
   },

@@ -1,3 +1,4 @@
+import { formatBytes } from "@homebay/shared";
 import { MAX_PLAN_STEP_COUNT } from "@homebay/shared/companion";
 import { sumBy } from "es-toolkit";
 import { z } from "zod";
@@ -18,22 +19,12 @@ import { disclosePath } from "./toolPaths.ts";
 /** The most files that a tool takes from a result, or puts into one. */
 export const MAX_RESULT_FILE_COUNT = MAX_PLAN_STEP_COUNT;
 const SAMPLE_COUNT = 10;
-const BYTE_UNITS = ["B", "KB", "MB", "GB", "TB"];
 
 /** The model uses short IDs such as "r2", which it copies more reliably than UUIDs. */
 export const resultNumberSchema = z.coerce
   .string()
   .describe("The result_id that an earlier tool call returned. Never guess it.")
   .transform((resultId) => Number(/^r?(\d{1,9})$/i.exec(resultId)?.[1] ?? 0));
-
-/** Models convert units unreliably, so they get sizes that they can quote. */
-export function formatSize(bytes: number): string {
-  const exponent = Math.max(
-    0,
-    BYTE_UNITS.findLastIndex((_, index) => bytes >= 1024 ** index),
-  );
-  return [Number((bytes / 1024 ** exponent).toFixed(1)), BYTE_UNITS[exponent]].join(" ");
-}
 
 /** Returns the ID for the app and the ID for the model. */
 export async function saveResult(
@@ -71,10 +62,11 @@ export async function saveFileResult(
     result_id: resultId,
     count,
     has_more: isTruncated,
-    total_size: formatSize(totals.totalBytes),
+    // Models convert units unreliably, so they get sizes that they can quote.
+    total_size: formatBytes(totals.totalBytes),
     samples: files.slice(0, SAMPLE_COUNT).map(({ path, size, mtime }) => ({
       path: disclosePath(context, path),
-      size: formatSize(size),
+      size: formatBytes(size),
       modified: toLocalDate(formatEpochSeconds(mtime), timeZone),
     })),
   };

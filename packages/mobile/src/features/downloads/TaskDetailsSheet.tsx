@@ -1,4 +1,4 @@
-import type { DownloadTask } from "@homebay/shared";
+import { type DownloadTask, formatBytes } from "@homebay/shared";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -8,7 +8,7 @@ import { AppText } from "../../components/ui/AppText.tsx";
 import { ListGroup } from "../../components/ui/ListGroup.tsx";
 import { ListRow } from "../../components/ui/ListRow.tsx";
 import { ModalSheet } from "../../components/ui/ModalSheet.tsx";
-import { formatBytes, formatDateTime } from "../../lib/format.ts";
+import { formatDateTime } from "../../lib/format.ts";
 import { RemoveTasksSheet } from "./RemoveTasksSheet.tsx";
 import { isDownloadComplete } from "./taskGroups.ts";
 import { TaskProgress } from "./TaskProgress.tsx";

@@ -1,5 +1,5 @@
-import type { DownloadTask } from "@homebay/shared";
-import { formatBytes, formatDuration, formatSpeed } from "../../lib/format.ts";
+import { type DownloadTask, formatBytes } from "@homebay/shared";
+import { formatDuration, formatSpeed } from "../../lib/format.ts";
 import { i18n } from "../../locales/i18n.ts";
 
 const SECONDS_PER_MINUTE = 60;

@@ -1,4 +1,4 @@
-import type { ShareUsage, StoragePool } from "@homebay/shared";
+import { formatBytes, type ShareUsage, type StoragePool } from "@homebay/shared";
 import { sumBy } from "es-toolkit";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,7 +8,7 @@ import { AppText } from "../../components/ui/AppText.tsx";
 import { ErrorStrip } from "../../components/ui/ErrorStrip.tsx";
 import { SegmentMeter } from "../../components/ui/SegmentMeter.tsx";
 import { useIsOffline } from "../../hooks/useIsOffline.ts";
-import { formatBytes, formatDateTime, getFraction } from "../../lib/format.ts";
+import { formatDateTime, getFraction } from "../../lib/format.ts";
 import { navigateToTab } from "../../lib/navigation.ts";
 import { getPoolLabel } from "../../lib/poolLabel.ts";
 import { getCapacityColor } from "../../theme/capacityColor.ts";

@@ -1,9 +1,9 @@
+import { formatBytes } from "@homebay/shared";
 import type { PlanSummary } from "@homebay/shared/companion";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Reading } from "../../components/ui/Reading.tsx";
-import { formatBytes } from "../../lib/format.ts";
 
 export type PlanTotals = Pick<PlanSummary, "moveCount" | "renameCount" | "totalBytes">;
 

@@ -1,4 +1,4 @@
-import { getBaseName, getParentPath } from "@homebay/shared";
+import { formatBytes, getBaseName, getParentPath } from "@homebay/shared";
 import type { TransferLogEntry } from "@homebay/shared/companion";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,7 +11,7 @@ import { AppText } from "../../components/ui/AppText.tsx";
 import { EmptyPlaceholder } from "../../components/ui/EmptyPlaceholder.tsx";
 import { StatusTag } from "../../components/ui/StatusTag.tsx";
 import { useNasSession } from "../../hooks/useNasSession.ts";
-import { formatBytes, formatDateTime } from "../../lib/format.ts";
+import { formatDateTime } from "../../lib/format.ts";
 import { PagedList, usePagedItems } from "../companion/index.ts";
 
 const KIND_TONES = { image: "accent-content", document: "success", video: "info" } as const;

@@ -1,3 +1,4 @@
+import { formatBytes } from "@homebay/shared";
 import { useQuery } from "@tanstack/react-query";
 import { sum } from "es-toolkit";
 import type { ReactNode } from "react";
@@ -7,7 +8,6 @@ import { ListRow } from "../../components/ui/ListRow.tsx";
 import { Spinner } from "../../components/ui/Spinner.tsx";
 import { useNasSession } from "../../hooks/useNasSession.ts";
 import { useSingleMutation } from "../../hooks/useSingleMutation.ts";
-import { formatBytes } from "../../lib/format.ts";
 import { clearImageCache } from "../../lib/imageCache.ts";
 import { getServices } from "../../services/services.ts";
 import { showToast } from "../../stores/toast.ts";

@@ -1,3 +1,4 @@
+import { formatBytes } from "@homebay/shared";
 import { noop } from "es-toolkit";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,7 +9,7 @@ import { CheckMark } from "../../components/ui/CheckMark.tsx";
 import { ConfirmationCard } from "../../components/ui/ConfirmationCard.tsx";
 import { ModalSheet } from "../../components/ui/ModalSheet.tsx";
 import { TouchTarget } from "../../components/ui/TouchTarget.tsx";
-import { formatBytes, formatDateTime } from "../../lib/format.ts";
+import { formatDateTime } from "../../lib/format.ts";
 import { canOverwrite, type ConflictChoice, type Upload } from "./queue/transfer.ts";
 import { useTransferList, useTransferQueue } from "./useTransfers.ts";
 

@@ -1,3 +1,4 @@
+import { formatBytes } from "@homebay/shared";
 import type { TFunction } from "i18next";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,7 +14,7 @@ import { AppText } from "../../components/ui/AppText.tsx";
 import { IconAction } from "../../components/ui/IconAction.tsx";
 import { SegmentMeter } from "../../components/ui/SegmentMeter.tsx";
 import { ThemedIcon } from "../../components/ui/ThemedIcon.tsx";
-import { formatBytes, formatSpeed, getFraction } from "../../lib/format.ts";
+import { formatSpeed, getFraction } from "../../lib/format.ts";
 import { TINT_CLASSES, type TintTone } from "../../theme/colors.ts";
 import { openLocalFile } from "./fileExport.ts";
 import { formatProgress } from "./formatProgress.ts";

@@ -1,4 +1,4 @@
-import { formatBytes } from "../../lib/format.ts";
+import { formatBytes } from "@homebay/shared";
 
 export function formatProgress(bytesDone: number, bytesTotal: number | null): string {
   const doneText = formatBytes(bytesDone);

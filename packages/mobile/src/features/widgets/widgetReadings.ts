@@ -1,6 +1,6 @@
-import type { StoragePool } from "@homebay/shared";
+import { formatBytes, type StoragePool } from "@homebay/shared";
 import { sumBy } from "es-toolkit";
-import { formatBytes, formatSpeed, getFraction } from "../../lib/format.ts";
+import { formatSpeed, getFraction } from "../../lib/format.ts";
 import { i18n } from "../../locales/i18n.ts";
 import type { WidgetReading } from "../../services/widgets.ts";
 import type { DownloadSummary } from "../../stores/overviewSnapshot.ts";

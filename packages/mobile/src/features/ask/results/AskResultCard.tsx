@@ -1,3 +1,4 @@
+import { formatBytes } from "@homebay/shared";
 import type { ResultSummary } from "@homebay/shared/companion";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -5,7 +6,6 @@ import PieChart2Line from "react-native-remix-icon/src/icons/PieChart2Line";
 import FileCopy2Line from "react-native-remix-icon/src/icons/FileCopy2Line";
 import ImageLine from "react-native-remix-icon/src/icons/ImageLine";
 import { CollapsibleSection } from "../../../components/CollapsibleSection.tsx";
-import { formatBytes } from "../../../lib/format.ts";
 import { PlanCard } from "../../plans/index.ts";
 import { FileResult } from "./FileResult.tsx";
 import { SizeChart } from "./SizeChart.tsx";

@@ -1,4 +1,4 @@
-import { type FileEntry, getParentPath } from "@homebay/shared";
+import { type FileEntry, formatBytes, getParentPath } from "@homebay/shared";
 import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,7 +11,6 @@ import { ActionButton } from "../../../components/ui/ActionButton.tsx";
 import { AppText } from "../../../components/ui/AppText.tsx";
 import { TouchTarget } from "../../../components/ui/TouchTarget.tsx";
 import { useNasSession } from "../../../hooks/useNasSession.ts";
-import { formatBytes } from "../../../lib/format.ts";
 import { useCompanion } from "../../companion/index.ts";
 import { openDirectoryInFiles, openResultsInFiles } from "../../files/index.ts";
 import { openResultsInPhotos } from "../../photos/index.ts";

@@ -1,4 +1,4 @@
-import { FILE_TYPES, ROOT_PATH } from "@homebay/shared";
+import { FILE_TYPES, formatBytes, ROOT_PATH } from "@homebay/shared";
 import type { SizeGroup, SizeResultPage } from "@homebay/shared/companion";
 import { useQuery } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
@@ -14,7 +14,7 @@ import { SegmentMeter } from "../../../components/ui/SegmentMeter.tsx";
 import { ThemedIcon } from "../../../components/ui/ThemedIcon.tsx";
 import { TouchTarget } from "../../../components/ui/TouchTarget.tsx";
 import { useNasSession } from "../../../hooks/useNasSession.ts";
-import { formatBytes, formatPercent, getFraction } from "../../../lib/format.ts";
+import { formatPercent, getFraction } from "../../../lib/format.ts";
 import { i18n } from "../../../locales/i18n.ts";
 import { useCompanion } from "../../companion/index.ts";
 import { openDirectoryInFiles } from "../../files/index.ts";

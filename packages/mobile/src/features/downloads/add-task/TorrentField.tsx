@@ -1,3 +1,4 @@
+import { formatBytes } from "@homebay/shared";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -9,7 +10,6 @@ import { ThemedIcon } from "../../../components/ui/ThemedIcon.tsx";
 import { TouchTarget } from "../../../components/ui/TouchTarget.tsx";
 import { useSingleMutation } from "../../../hooks/useSingleMutation.ts";
 import { getErrorMessage } from "../../../lib/errorMessage.ts";
-import { formatBytes } from "../../../lib/format.ts";
 import { pickTorrent, type TorrentFile } from "./torrentFile.ts";
 
 const getBoxClasses = tv({

@@ -1,7 +1,7 @@
 import type { Share } from "@homebay/dsm/file-station";
-import { type FileEntry, getParentPath } from "@homebay/shared";
+import { type FileEntry, formatBytes, getParentPath } from "@homebay/shared";
 import { compact } from "es-toolkit";
-import { formatBytes, formatDate } from "../../../lib/format.ts";
+import { formatDate } from "../../../lib/format.ts";
 import { i18n } from "../../../locales/i18n.ts";
 
 const SEPARATOR = " · ";

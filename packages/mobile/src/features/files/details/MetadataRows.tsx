@@ -1,12 +1,12 @@
 import { getDirectorySize } from "@homebay/dsm/file-station";
-import { type FileEntry, getFileExtension, getParentPath } from "@homebay/shared";
+import { type FileEntry, formatBytes, getFileExtension, getParentPath } from "@homebay/shared";
 import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ListGroup } from "../../../components/ui/ListGroup.tsx";
 import { ListRow } from "../../../components/ui/ListRow.tsx";
 import { useNasSession } from "../../../hooks/useNasSession.ts";
-import { formatBytes, formatDateTime } from "../../../lib/format.ts";
+import { formatDateTime } from "../../../lib/format.ts";
 import { i18n } from "../../../locales/i18n.ts";
 import { openDirectoryInFiles } from "../filesStore.ts";
 

@@ -1,4 +1,4 @@
-import type { DiskSummary } from "@homebay/shared";
+import { type DiskSummary, formatBytes } from "@homebay/shared";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -6,7 +6,6 @@ import { AppText } from "../../../components/ui/AppText.tsx";
 import { MessageStrip } from "../../../components/ui/MessageStrip.tsx";
 import { Reading } from "../../../components/ui/Reading.tsx";
 import { StatusTag } from "../../../components/ui/StatusTag.tsx";
-import { formatBytes } from "../../../lib/format.ts";
 import { formatDiskModel, HEALTH_TONES } from "./diskDisplay.ts";
 
 function DiskReadings({ disk }: { disk: DiskSummary }): ReactNode {

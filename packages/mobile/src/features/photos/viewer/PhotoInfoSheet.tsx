@@ -1,10 +1,10 @@
 import type { Photo } from "@homebay/dsm/photos";
+import { formatBytes } from "@homebay/shared";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ListGroup } from "../../../components/ui/ListGroup.tsx";
 import { ListRow } from "../../../components/ui/ListRow.tsx";
 import { ModalSheet } from "../../../components/ui/ModalSheet.tsx";
-import { formatBytes } from "../../../lib/format.ts";
 import { formatPlaybackTime } from "../../../lib/formatPlaybackTime.ts";
 import { formatDay, formatWeekday } from "../photoFormat.ts";
 

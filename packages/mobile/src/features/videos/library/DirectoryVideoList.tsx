@@ -2,6 +2,7 @@ import { searchFiles, type SearchResult } from "@homebay/dsm/file-station";
 import {
   EXTENSIONS_BY_FILE_TYPE,
   type FileEntry,
+  formatBytes,
   getBaseName,
   getParentPath,
 } from "@homebay/shared";
@@ -20,7 +21,6 @@ import { ErrorStrip } from "../../../components/ui/ErrorStrip.tsx";
 import { MessageStrip } from "../../../components/ui/MessageStrip.tsx";
 import { QueryFallback } from "../../../components/ui/QueryFallback.tsx";
 import { useNasSession } from "../../../hooks/useNasSession.ts";
-import { formatBytes } from "../../../lib/format.ts";
 import type { NasSession } from "../../../stores/sessions.ts";
 import { openPlayer } from "../openPlayer.ts";
 import { getPlaybackOrder } from "../playback/nextVideo.ts";

@@ -1,12 +1,11 @@
 import { hasDsmErrorCode } from "@homebay/dsm";
 import { fetchFileContent } from "@homebay/dsm/file-station";
-import { getBaseName } from "@homebay/shared";
+import { formatBytes, getBaseName } from "@homebay/shared";
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { getFileQueryKey } from "../../../api/fileQueries.ts";
 import { useNasSession } from "../../../hooks/useNasSession.ts";
 import { getErrorMessage, UserFacingError } from "../../../lib/errorMessage.ts";
-import { formatBytes } from "../../../lib/format.ts";
 import { i18n } from "../../../locales/i18n.ts";
 import type { NasSession } from "../../../stores/sessions.ts";
 import { showToast } from "../../../stores/toast.ts";
