@@ -1,6 +1,7 @@
 import { createNameMatcher, type DirectoryQuery, type SortOrder } from "@homebay/dsm/file-station";
 import type { FileEntry, FileType } from "@homebay/shared";
 import { useQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
 import { queryClient } from "../../../api/queryClient.ts";
 import { type EntryListing, useDirectoryListing } from "../../../hooks/useDirectoryListing.ts";
 import { useNasSession } from "../../../hooks/useNasSession.ts";
@@ -33,21 +34,16 @@ export interface LocationListing extends EntryListing {
 
 const NO_ENTRIES: FileEntry[] = [];
 
-function applyViewOptions(entries: FileEntry[], { sortOrder, fileType }: ViewOptions): FileEntry[] {
-  const typeEntries = fileType
-    ? entries.filter((entry) => !entry.isDir && entry.type === fileType)
-    : entries;
-  return sortOrder ? sortEntries(typeEntries, sortOrder) : typeEntries;
-}
-
-function filterByName(entries: FileEntry[], text: string): FileEntry[] {
+function filterEntries(entries: FileEntry[], text: string, fileType?: FileType): FileEntry[] {
   const matchesName = createNameMatcher(text);
-  return entries.filter(({ name }) => matchesName(name));
+  const matchesType = ({ isDir, type }: FileEntry): boolean =>
+    !fileType || (!isDir && type === fileType);
+  return entries.filter((entry) => matchesType(entry) && matchesName(entry.name));
 }
 
 function useEntrySetListing(
   { path, searchText, resultSet }: FilesLocation,
-  viewOptions: ViewOptions,
+  { sortOrder, fileType }: ViewOptions,
 ): LocationListing {
   const session = useNasSession();
   const queryOptions = resultSet
@@ -55,10 +51,12 @@ function useEntrySetListing(
     : getSearchQueryOptions(session, path, searchText);
   const { data, error, isFetching, refetch: refreshEntries } = useQuery(queryOptions);
   const allEntries = data?.entries ?? NO_ENTRIES;
-  const entries = applyViewOptions(
-    resultSet ? filterByName(allEntries, searchText) : allEntries,
-    viewOptions,
+  // Sorting is the slow part, so a change of the filter must not repeat it.
+  const sortedEntries = useMemo(
+    () => (sortOrder ? sortEntries(allEntries, sortOrder) : allEntries),
+    [allEntries, sortOrder],
   );
+  const entries = filterEntries(sortedEntries, resultSet ? searchText : "", fileType);
   if (resultSet) return { entries, error, refreshEntries };
 
   const search = {
