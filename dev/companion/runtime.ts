@@ -1,5 +1,4 @@
 import { fstatSync, readFileSync } from "node:fs";
-import path from "node:path";
 import { type Runtime, UnreadableFileError } from "@homebay/companion";
 import { listSamplePictures } from "../fake-model/samplePictures.ts";
 

@@ -1,5 +1,5 @@
 import { linkSync } from "node:fs";
-import { advanceClock, setUpCompanion } from "./support/fixture.ts";
+import { setUpCompanion } from "./support/fixture.ts";
 import { setMtime, writeFiles } from "./support/nasFiles.ts";
 
 const fixture = setUpCompanion();
