@@ -98,7 +98,7 @@ export function readListingBatch(
     const listing = readDirectoryListing(mounts, directory, isFullScan);
     if (!listing) continue;
     batch.listings.push(listing);
-    entryCount += 1 + listing.files.length;
+    entryCount += listing.files.length + listing.subdirectoryPaths.length;
     batch.isFull = entryCount >= BATCH_ENTRY_COUNT;
   }
   return batch;
