@@ -118,10 +118,11 @@ test("a search finds the same files as a substring comparison", async () => {
     .map(([name, start, end]) => Array.from(name).slice(start, end).join(""))
     .filter(Boolean);
   const termArbitrary = fc.oneof(createText(4), substringArbitrary);
+  const termsArbitrary = fc.array(termArbitrary, { minLength: 1, maxLength: 3 });
 
-  const property = fc.asyncProperty(termArbitrary, async (term) => {
-    const expected = names.filter((name) => name.includes(term));
-    expect((await findPaths({ anyTerms: [term] })).sort()).toEqual(expected.sort());
+  const property = fc.asyncProperty(termsArbitrary, async (anyTerms) => {
+    const expected = names.filter((name) => anyTerms.some((term) => name.includes(term)));
+    expect((await findPaths({ anyTerms })).sort()).toEqual(expected.sort());
   });
   await fc.assert(property, { seed: 1, numRuns: 300 });
 });

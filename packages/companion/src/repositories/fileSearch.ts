@@ -1,7 +1,7 @@
 import type { FileType } from "@homebay/shared";
 import { uniq } from "es-toolkit";
 import { type RawBuilder, sql } from "kysely";
-import { toMatchQuery } from "../file-index/searchTokens.ts";
+import { normalizeSearchText, TOKEN_LENGTH } from "../file-index/searchText.ts";
 import { queryJson } from "./database.ts";
 import { isWithinRoots } from "./directories.ts";
 import type { IndexDatabase } from "./indexDatabase.ts";
@@ -29,6 +29,8 @@ export interface FileFilter {
   minMtime?: number;
   maxMtime?: number;
 }
+
+const MAX_CHARACTER = "\u{10FFFF}";
 
 const SORT_KEYS: Record<FileOrder, RawBuilder<unknown>> = {
   newest: sql`-mtime`,
@@ -63,16 +65,30 @@ function createDirectorySource(ids: RawBuilder<unknown>): RawBuilder<unknown> {
     CROSS JOIN (SELECT id AS fileId, * FROM files) ON directoryId = matchId`;
 }
 
+/** FTS5 cannot match a term shorter than a token, as most Chinese ones are, but lists its tokens. */
+function selectMatchIds(
+  table: "fileSearch" | "directorySearch",
+  terms: string[],
+): RawBuilder<unknown> {
+  const queries = terms.map(normalizeSearchText).map((term) => {
+    const phrase = `"${term.replaceAll('"', '""')}"`;
+    return Array.from(term).length >= TOKEN_LENGTH
+      ? sql`SELECT rowid AS matchId FROM ${sql.table(table)}(${phrase})`
+      : sql`SELECT DISTINCT doc AS matchId FROM ${sql.table(`${table}Tokens`)}
+            WHERE term >= ${term} AND term <= ${term + MAX_CHARACTER}`;
+  });
+  return sql.join(queries, sql` UNION `);
+}
+
 /** A file can contain a term in its name, in its tags or in its directory path. */
 function listSources(terms: string[]): RawBuilder<unknown>[] {
   if (terms.length === 0)
     return [createDirectorySource(sql`SELECT id AS matchId FROM directories`)];
-  const matchQuery = toMatchQuery(terms);
   const hasTag = joinWithOr(terms.map((term) => sql`instr(value, ${term.toLowerCase()})`));
   return [
-    createFileSource(sql`SELECT rowid AS fileId FROM fileSearch(${matchQuery})`),
+    createFileSource(sql`SELECT matchId AS fileId FROM (${selectMatchIds("fileSearch", terms)})`),
     createFileSource(sql`SELECT fileId FROM fileAttributes WHERE name = 'tags' AND ${hasTag}`),
-    createDirectorySource(sql`SELECT rowid AS matchId FROM directorySearch(${matchQuery})`),
+    createDirectorySource(selectMatchIds("directorySearch", terms)),
   ];
 }
 

@@ -1,6 +1,5 @@
 import type { FileType } from "@homebay/shared";
 import type { Kysely } from "kysely";
-import { FTS_TOKENIZER } from "../file-index/searchTokens.ts";
 import { connectToIndex } from "./connections.ts";
 import { migrateDatabase, type Migrations } from "./database.ts";
 
@@ -39,7 +38,8 @@ export interface IndexTables {
 
 export type IndexDatabase = Kysely<IndexTables>;
 
-const FTS_DEFINITION = `fts5(tokens, content = '', columnsize = 0, tokenize = "${FTS_TOKENIZER}")`;
+const FTS_DEFINITION =
+  "fts5(text, content = '', columnsize = 0, tokenize = 'trigram case_sensitive 1')";
 
 const MIGRATIONS: Migrations = {
   "001-initial": [
@@ -81,6 +81,8 @@ const MIGRATIONS: Migrations = {
     // Merging fewer, larger batches of segments shortens the first scan.
     "INSERT INTO fileSearch (fileSearch, rank) VALUES ('automerge', 64), ('crisismerge', 64)",
     `CREATE VIRTUAL TABLE directorySearch USING ${FTS_DEFINITION}`,
+    "CREATE VIRTUAL TABLE fileSearchTokens USING fts5vocab(fileSearch, instance)",
+    "CREATE VIRTUAL TABLE directorySearchTokens USING fts5vocab(directorySearch, instance)",
   ],
 };
 

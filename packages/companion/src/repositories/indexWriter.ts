@@ -7,7 +7,7 @@ import type {
   ListedFile,
 } from "../file-index/directoryListing.ts";
 import { getDescendantRange } from "../file-index/paths.ts";
-import { toSearchTokens } from "../file-index/searchTokens.ts";
+import { toIndexedText } from "../file-index/searchText.ts";
 
 const ROWS_PER_INSERT = 50;
 
@@ -21,8 +21,8 @@ interface NewFile {
 }
 
 /** Leaves out the volume and the owner of a home, which are not part of what a user searches. */
-function toPathTokens(directoryPath: string): string {
-  return toSearchTokens(directoryPath.replace(/^\/[^/]+(\/homes\/[^/]+)?/, ""));
+function toIndexedPath(directoryPath: string): string {
+  return toIndexedText(directoryPath.replace(/^\/[^/]+(\/homes\/[^/]+)?/, ""));
 }
 
 function toFileColumns({ directoryId, file }: NewFile): unknown[] {
@@ -38,7 +38,7 @@ export class IndexWriter {
   private readonly statements = new Map<string, Statement>();
 
   constructor(database: Database) {
-    this.database = database.function("toSearchTokens", toSearchTokens);
+    this.database = database.function("toIndexedText", toIndexedText);
   }
 
   /** Returns the directory and all below it, each after its parent. */
@@ -145,17 +145,17 @@ export class IndexWriter {
       ).run(...rows.map(toFileColumns));
     }
     this.prepare(
-      `INSERT INTO fileSearch (rowid, tokens)
-       SELECT id, toSearchTokens(name) FROM files WHERE id > :maxId`,
+      `INSERT INTO fileSearch (rowid, text)
+       SELECT id, toIndexedText(name) FROM files WHERE id > :maxId`,
     ).run(previous);
   }
 
   private addDirectory(parentId: number | null, path: string): IndexedDirectory {
     const insert = this.prepare("INSERT INTO directories (parentId, path) VALUES (?, ?)");
     const id = Number(insert.run(parentId, path).lastInsertRowid);
-    this.prepare("INSERT INTO directorySearch (rowid, tokens) VALUES (?, ?)").run(
+    this.prepare("INSERT INTO directorySearch (rowid, text) VALUES (?, ?)").run(
       id,
-      toPathTokens(path),
+      toIndexedPath(path),
     );
     return { id, path, mtimeMs: null };
   }
@@ -163,9 +163,9 @@ export class IndexWriter {
   private removeFile({ id, name }: StoredFile): void {
     this.prepare("DELETE FROM files WHERE id = ?").run(id);
     this.prepare("DELETE FROM fileAttributes WHERE fileId = ?").run(id);
-    this.prepare("INSERT INTO fileSearch (fileSearch, rowid, tokens) VALUES ('delete', ?, ?)").run(
+    this.prepare("INSERT INTO fileSearch (fileSearch, rowid, text) VALUES ('delete', ?, ?)").run(
       BigInt(id),
-      toSearchTokens(name),
+      toIndexedText(name),
     );
   }
 
@@ -174,8 +174,8 @@ export class IndexWriter {
       for (const file of this.listFiles(id)) this.removeFile(file);
       this.prepare("DELETE FROM directories WHERE id = ?").run(id);
       this.prepare(
-        "INSERT INTO directorySearch (directorySearch, rowid, tokens) VALUES ('delete', ?, ?)",
-      ).run(BigInt(id), toPathTokens(path));
+        "INSERT INTO directorySearch (directorySearch, rowid, text) VALUES ('delete', ?, ?)",
+      ).run(BigInt(id), toIndexedPath(path));
     }
   }
 
