@@ -4,7 +4,7 @@ import { build } from "esbuild";
 const { dependencies } = JSON.parse(readFileSync("package.json", "utf8"));
 
 await build({
-  entryPoints: ["src/main.ts", "src/*Worker.ts"],
+  entryPoints: ["src/main.ts", "src/serverWorker.ts", "src/indexWorker.ts", "src/listingWorker.ts"],
   outdir: "dist",
   bundle: true,
   platform: "node",
