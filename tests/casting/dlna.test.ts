@@ -3,6 +3,7 @@ import { resolveDlnaReceivers } from "@homebay/mobile/src/features/casting/dlna/
 import { registerCleanup } from "../support/cleanup.ts";
 import { startNasRelay } from "../support/nasRelay.ts";
 import { writeVideoFiles } from "../support/videoLibrary.ts";
+import { waitUntil } from "../support/waitUntil.ts";
 import { startCast } from "./startCast.ts";
 
 /** The TV and the polling both run this many times faster than real time. */
@@ -36,7 +37,7 @@ async function castToRenderer(rendererOptions = {}, castOptions = {}) {
     ...castOptions,
   });
   registerCleanup(() => cast.session.stop());
-  await cast.waitUntil(() => cast.progress.state === "playing" || cast.end);
+  await waitUntil(() => cast.progress.state === "playing" || cast.end);
   return { cast, renderer, transport: renderer.transport };
 }
 
@@ -60,7 +61,7 @@ describe.each(["generic", "xiaomi", "samsung", "lg"])("a %s renderer", (brand) =
     );
 
     await cast.session.seek(2_995);
-    await cast.waitUntil(
+    await waitUntil(
       () => cast.end || (cast.progress.path === SECOND_PATH && cast.progress.state === "playing"),
     );
 
@@ -74,7 +75,7 @@ describe.each(["generic", "xiaomi", "samsung", "lg"])("a %s renderer", (brand) =
     );
 
     cast.session.playVideo({ file: cast.files[1], startSec: 0 });
-    await cast.waitUntil(() => cast.end || cast.progress.state === "playing");
+    await waitUntil(() => cast.end || cast.progress.state === "playing");
 
     expect(transport).toMatchObject({ title: "第2集", state: "PLAYING" });
   });
@@ -145,7 +146,7 @@ describe("the media URL", () => {
     const firstUrl = transport.mediaUrl;
 
     cast.session.playVideo({ file: cast.files[1], startSec: 0 });
-    await cast.waitUntil(() => transport.mediaUrl !== firstUrl);
+    await waitUntil(() => transport.mediaUrl !== firstUrl);
 
     expect(await canFetch(firstUrl)).toBe(false);
   });
@@ -176,7 +177,7 @@ describe("the cast ends", () => {
     const { cast } = await castToRenderer();
 
     await cast.session.seek(2_995);
-    await cast.waitUntil(() => cast.end);
+    await waitUntil(() => cast.end);
 
     expect(cast.end).toEqual({ reason: "finished" });
   });
@@ -185,7 +186,7 @@ describe("the cast ends", () => {
     const { cast, transport } = await castToRenderer({}, { paths: [FIRST_PATH, SECOND_PATH] });
 
     await transport.runAction("Stop");
-    await cast.waitUntil(() => cast.end);
+    await waitUntil(() => cast.end);
 
     expect([cast.end.reason, transport.title]).toEqual(["interrupted", "第1集"]);
   });
@@ -194,7 +195,7 @@ describe("the cast ends", () => {
     const { cast, transport } = await castToRenderer();
 
     transport.mediaUrl = "http://192.0.2.8/other.mp4";
-    await cast.waitUntil(() => cast.end);
+    await waitUntil(() => cast.end);
     await cast.session.stop();
 
     expect(transport.state).toBe("PLAYING");
@@ -214,7 +215,7 @@ describe("the cast ends", () => {
     const { cast, renderer } = await castToRenderer();
 
     await renderer.close();
-    await cast.waitUntil(() => cast.end);
+    await waitUntil(() => cast.end);
 
     expect(cast.end).toMatchObject({ reason: "failed", error: { code: "unreachable" } });
   });

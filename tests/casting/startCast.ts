@@ -1,9 +1,6 @@
-import { setTimeout } from "node:timers/promises";
 import { getFileEntry } from "@homebay/dsm/file-station";
 import { CastSession } from "@homebay/mobile/src/features/casting/castSession.ts";
 import { publishFile } from "@homebay/mobile/src/features/casting/publishFile.ts";
-
-const WAIT_TIMEOUT_MS = 25_000;
 
 /** Casts `paths` in order. The result's fields follow what the session reports. */
 export async function startCast({ nas, receiver, paths, startSec = 0, ...sessionOptions }) {
@@ -25,15 +22,5 @@ export async function startCast({ nas, receiver, paths, startSec = 0, ...session
     ...sessionOptions,
   });
   session.playVideo({ file: files[0], startSec });
-
-  async function waitUntil(isDone) {
-    const deadline = Date.now() + WAIT_TIMEOUT_MS;
-    while (!isDone()) {
-      if (Date.now() > deadline) {
-        throw new Error(`Timed out on ${isDone} at ${JSON.stringify([cast.progress, cast.end])}`);
-      }
-      await setTimeout(5);
-    }
-  }
-  return Object.assign(cast, { session, files, waitUntil });
+  return Object.assign(cast, { session, files });
 }

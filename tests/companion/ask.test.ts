@@ -1,5 +1,6 @@
 import { createErrorReply, createToolCall } from "@homebay/dev/fake-model/protocol.ts";
-import { createAskRequest, waitUntil } from "./support/client.ts";
+import { waitUntil } from "../support/waitUntil.ts";
+import { createAskRequest } from "./support/client.ts";
 import { advanceClock, setUpCompanion } from "./support/fixture.ts";
 import {
   createPlanCalls,

@@ -1,6 +1,6 @@
 import { renameSync, rmSync } from "node:fs";
 import { createSuccess } from "@homebay/dev/simulator/index.ts";
-import { waitUntil } from "./support/client.ts";
+import { waitUntil } from "../support/waitUntil.ts";
 import {
   dropResponse,
   dropRequest,

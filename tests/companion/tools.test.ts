@@ -1,5 +1,5 @@
 import { range } from "es-toolkit";
-import { waitUntil } from "./support/client.ts";
+import { waitUntil } from "../support/waitUntil.ts";
 import { advanceClock, setUpCompanion } from "./support/fixture.ts";
 import { readSample, setMtime, writeFiles } from "./support/nasFiles.ts";
 

@@ -7,7 +7,7 @@ import { getOperations } from "@homebay/mobile/src/features/files/operations/ope
 import { useToastStore } from "@homebay/mobile/src/stores/toast.ts";
 import { noop } from "es-toolkit";
 import { listNasDirectory, readNasFile, writeNasFiles } from "../support/nasFiles.ts";
-import { waitUntil } from "../transfers/testQueue.ts";
+import { waitUntil } from "../support/waitUntil.ts";
 import { startTestSession } from "./testSession.ts";
 
 jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));

@@ -6,10 +6,11 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { startFakeModel } from "@homebay/dev/fake-model/index.ts";
 import { omitBy } from "es-toolkit";
-import { createClient, waitUntil } from "../companion/support/client.ts";
+import { createClient } from "../companion/support/client.ts";
 import { registerCleanup } from "../support/cleanup.ts";
 import { findFreePort } from "../support/host.ts";
 import { startTestSimulator } from "../support/simulator.ts";
+import { waitUntil } from "../support/waitUntil.ts";
 
 const REPOSITORY_ROOT = path.resolve(__dirname, "../..");
 

@@ -11,7 +11,8 @@ import { createUpload } from "@homebay/mobile/src/features/transfers/queue/trans
 import { REQUEST_TIMEOUT_MS } from "@homebay/dsm";
 import { delay } from "es-toolkit";
 import { findRequests } from "../support/simulator.ts";
-import { startTestQueue, UPLOAD_CALL, waitUntil } from "../transfers/testQueue.ts";
+import { startTestQueue, UPLOAD_CALL } from "../transfers/testQueue.ts";
+import { waitUntil } from "../support/waitUntil.ts";
 
 const SIZE_BYTES = 4 * 1024 ** 3 + 1;
 const UPLOAD_TIMEOUT_MS = 550_000;

@@ -4,7 +4,8 @@ import { PassThrough } from "node:stream";
 import { createFailure } from "@homebay/dev/simulator/index.ts";
 import { writeNasFiles } from "../support/nasFiles.ts";
 import { findRequests } from "../support/simulator.ts";
-import { DOWNLOAD_CALL, startTestQueue, waitUntil } from "./testQueue.ts";
+import { waitUntil } from "../support/waitUntil.ts";
+import { DOWNLOAD_CALL, startTestQueue } from "./testQueue.ts";
 
 const BINARY_HEADERS = { "Content-Type": "application/octet-stream" };
 const ERROR_JSON = JSON.stringify(createFailure(119));

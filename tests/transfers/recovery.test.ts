@@ -3,7 +3,8 @@ import path from "node:path";
 import { createFailure } from "@homebay/dev/simulator/index.ts";
 import { createUpload } from "@homebay/mobile/src/features/transfers/queue/transfer.ts";
 import { listNasDirectory, readNasFile } from "../support/nasFiles.ts";
-import { startTestQueue, UPLOAD_CALL, waitUntil } from "./testQueue.ts";
+import { waitUntil } from "../support/waitUntil.ts";
+import { startTestQueue, UPLOAD_CALL } from "./testQueue.ts";
 
 /** Queues a document of 10 bytes whose provider sends 4 of them, and all on a second request. */
 async function startWithTruncatedDocument() {

@@ -9,21 +9,14 @@ import {
   createUpload,
 } from "@homebay/mobile/src/features/transfers/queue/transfer.ts";
 import { TransferQueue } from "@homebay/mobile/src/features/transfers/queue/transferQueue.ts";
-import { delay, noop } from "es-toolkit";
+import { noop } from "es-toolkit";
 import { registerCleanup } from "../support/cleanup.ts";
 import { startSignedInNas } from "../support/dsmClient.ts";
 import { createTestTransferServices } from "../support/services/transfers.ts";
+import { waitUntil } from "../support/waitUntil.ts";
 
 export const UPLOAD_CALL = { api: "SYNO.FileStation.Upload" };
 export const DOWNLOAD_CALL = { api: "SYNO.FileStation.Download" };
-
-export async function waitUntil(isSatisfied: () => boolean, timeoutMs = 30_000) {
-  const deadline = Date.now() + timeoutMs;
-  while (!isSatisfied()) {
-    if (Date.now() > deadline) throw new Error(`Timed out waiting for ${isSatisfied}`);
-    await delay(5);
-  }
-}
 
 /** The product's queue on a test phone, signed in to a simulator. */
 export async function startTestQueue(simulatorOptions = {}, account = undefined) {

@@ -4,7 +4,8 @@ import { createFailure, createSuccess } from "@homebay/dev/simulator/index.ts";
 import { range } from "es-toolkit";
 import { listNasDirectory, readNasFile, writeNasFiles } from "../support/nasFiles.ts";
 import { findRequests } from "../support/simulator.ts";
-import { startTestQueue, UPLOAD_CALL, waitUntil } from "./testQueue.ts";
+import { waitUntil } from "../support/waitUntil.ts";
+import { startTestQueue, UPLOAD_CALL } from "./testQueue.ts";
 
 const HEIC_BYTES = Buffer.from("\0\0\0\x18ftypheic\0\0\0\0mif1heic", "latin1");
 const JPEG_BYTES = Buffer.from("\xff\xd8\xff\xe1\0\x10Exif\0\0MM\0*", "latin1");

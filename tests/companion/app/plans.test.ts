@@ -4,7 +4,7 @@ import { queryClient } from "@homebay/mobile/src/api/queryClient.ts";
 import { findDownloadWarnings } from "@homebay/mobile/src/features/plans/downloadWarnings.ts";
 import { trackPlan } from "@homebay/mobile/src/features/plans/planQueries.ts";
 import { environmentManager, timeoutManager } from "@tanstack/react-query";
-import { waitUntil } from "../support/client.ts";
+import { waitUntil } from "../../support/waitUntil.ts";
 import { startAppSession } from "./appSession.ts";
 
 const POLL_INTERVAL_MS = 10;

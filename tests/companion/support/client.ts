@@ -1,22 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { Agent } from "node:https";
-import { setTimeout } from "node:timers/promises";
 import { planWarningCodeSchema } from "@homebay/shared/companion";
 import { create } from "axios";
-
-const WAIT_TIMEOUT_MS = 20_000;
-const POLL_INTERVAL_MS = 25;
-
-/** Returns the first truthy result of `getValue`. */
-export async function waitUntil(getValue) {
-  const deadline = performance.now() + WAIT_TIMEOUT_MS;
-  while (performance.now() < deadline) {
-    const value = await getValue();
-    if (value) return value;
-    await setTimeout(POLL_INTERVAL_MS);
-  }
-  throw new Error(`No truthy value within ${WAIT_TIMEOUT_MS} ms from ${getValue}`);
-}
+import { waitUntil } from "../../support/waitUntil.ts";
 
 export function createAskRequest(fields = {}) {
   return { id: randomUUID(), text: "请求", timeZone: "Asia/Shanghai", ...fields };

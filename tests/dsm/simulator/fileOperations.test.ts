@@ -1,5 +1,5 @@
 import { existsSync, readdirSync, readFileSync, statSync } from "node:fs";
-import { setTimeout as delay } from "node:timers/promises";
+import { waitUntil } from "../../support/waitUntil.ts";
 import {
   createMultipartBody,
   MULTIPART_HEADERS,
@@ -7,10 +7,6 @@ import {
   sendRequest,
   startNas,
 } from "./rawClient.ts";
-
-async function waitUntil(condition) {
-  while (!condition()) await delay(5);
-}
 
 async function runTask(nas, api, parameters) {
   const { data } = await nas.callApi(api, 2, "start", parameters);

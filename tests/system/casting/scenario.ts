@@ -12,6 +12,7 @@ import {
 } from "@homebay/mobile/src/features/casting/dlna/ssdp.ts";
 import { startCast } from "../../casting/startCast.ts";
 import { startNasRelay } from "../../support/nasRelay.ts";
+import { waitUntil } from "../../support/waitUntil.ts";
 
 const LAN_ADDRESS = "192.0.2.1";
 const EPISODE_PATH = "/video/电视剧/山海之间/第1集.mp4";
@@ -67,7 +68,7 @@ async function observeCast(nas, receiver) {
     startSec: 120,
   });
 
-  await cast.waitUntil(() => cast.progress.positionSec > 120);
+  await waitUntil(() => cast.progress.positionSec > 120);
   const resumed = await observer.getStatus();
 
   await cast.session.setPlaying(false);
@@ -75,11 +76,11 @@ async function observeCast(nas, receiver) {
 
   await cast.session.setPlaying(true);
   await cast.session.seek(30);
-  await cast.waitUntil(() => cast.progress.positionSec > 30);
+  await waitUntil(() => cast.progress.positionSec > 30);
   const afterSeek = await observer.getStatus();
 
   await cast.session.seek(cast.progress.durationSec - 4);
-  await cast.waitUntil(() => cast.progress.path === MARKUP_PATH && cast.progress.positionSec > 0);
+  await waitUntil(() => cast.progress.path === MARKUP_PATH && cast.progress.positionSec > 0);
   const nextProgress = cast.progress;
 
   await cast.session.stop();
